@@ -1,0 +1,19 @@
+import type { components } from './schema';
+
+type ServerError = components['schemas']['ErrorResponse']['error'];
+
+/** `timeout` and `unreachable` mean that no answer came, so the request may have been applied. */
+export type ApiErrorCode = ServerError['code'] | 'timeout' | 'unreachable';
+
+/** A failed request. `message` is written for the user. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: ApiErrorCode, message: string, retryAfterSeconds?: number) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
