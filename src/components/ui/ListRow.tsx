@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { usePalette } from './palette';
+import { RowFill } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { LIGHT_PALETTE } from '../../constants/colors';
+import { SPACING } from '../../constants/layout';
+
+interface RowLabelProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+}
+
+interface ListRowProps extends RowLabelProps {
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Replaces the chevron. It must not be a control when the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isDestructive,
+  isDisabled,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={isDestructive ? 'error' : 'accent'} />}
+      <RowFill>
+        <Text variant="bodyStrong" tone={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </RowFill>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="secondaryText" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowLabelProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <ListRow
+      {...labelProps}
+      trailing={
+        <Switch
+          aria-label={labelProps.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={SPACING.md}
+          trackColor={{ false: palette.secondaryText, true: palette.accent }}
+          thumbColor={LIGHT_PALETTE.card}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+});

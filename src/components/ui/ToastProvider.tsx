@@ -1,0 +1,55 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+
+import type { ButtonAction } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+const ACTION_TIMEOUT_MS = 10_000;
+const MESSAGE_TIMEOUT_MS = 5_000;
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: ButtonAction;
+}
+
+type ToastSetter = (toast: Toast | null) => void;
+
+export const CurrentToastContext = createContext<Toast | null>(null);
+const ToastSetterContext = createContext<ToastSetter | null>(null);
+
+/** Holds the one visible toast, so that it outlives the sheet or screen that showed it. */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(
+    toast?.action ? `${toast.message}. ${toast.action.label} available.` : toast?.message,
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastSetterContext value={setToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastSetterContext>
+  );
+}
+
+/** Returns a function that shows a toast, or hides it when given `null`. */
+export function useToastSetter(): ToastSetter {
+  const setToast = use(ToastSetterContext);
+  if (!setToast) throw new Error('useToastSetter was called outside a ToastProvider.');
+  return setToast;
+}
