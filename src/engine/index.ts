@@ -1,0 +1,17 @@
+export * from './bottle';
+export * from './constants';
+export { recommendDrops } from './count';
+export type { DropReason, DropRecommendation } from './count';
+export * from './dates';
+export { computeHabitImpacts } from './habits';
+export type { HabitImpact } from './habits';
+export { getDepthBand } from './level';
+export * from './logPatterns';
+export { buildPlan, resolvePlan } from './plan/plan';
+export type { BuiltPlan, PlanRequest, ResolvedPlan, UnreachableReason } from './plan/plan';
+export * from './plan/prep';
+export * from './projection';
+export { computeLevelSeries, computeTanState } from './tanState';
+export { recommendTonight } from './tonight';
+export type { TonightReason, TonightRecommendation } from './tonight';
+export * from './types';
