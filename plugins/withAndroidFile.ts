@@ -1,0 +1,22 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+
+interface AndroidFile {
+  /** Relative to `android/app/src/main`. */
+  relativePath: string;
+  contents: string;
+}
+
+export const withAndroidFile: ConfigPlugin<AndroidFile> = (config, { relativePath, contents }) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      const filePath = path.join(platformProjectRoot, 'app/src/main', relativePath);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, contents);
+      return modConfig;
+    },
+  ]);
