@@ -1,0 +1,52 @@
+import type { Services } from '../../services/types';
+import { createDeviceState } from '../records/deviceState';
+import { getNextResetAt } from '../records/merge';
+import { EMPTY_RECORDS } from '../records/schemas';
+import type { ActionContext } from '../store/actionContext';
+import type { SyncActions } from '../sync/syncActions';
+
+export interface DeletionActions {
+  /** If the cloud is unavailable, a later sync removes the synced copies. */
+  deleteAllData(): Promise<void>;
+}
+
+async function discardToken({ auth, tokenStore }: Services): Promise<void> {
+  const token = await tokenStore.getToken().catch(() => null);
+  // Revocation needs the network, which a delete-all must not wait for.
+  if (token) auth.signOut(token).catch(() => undefined);
+  await tokenStore.clearToken();
+}
+
+export function createDeletionActions(
+  { services, repository, enqueueTask, transact }: ActionContext,
+  { syncRecords }: SyncActions,
+): DeletionActions {
+  return {
+    async deleteAllData() {
+      const wasHealthConnected = await transact((transaction) => {
+        const { records, device } = transaction.state;
+        transaction.replaceData({
+          records: { ...EMPTY_RECORDS, resetAt: getNextResetAt(records, transaction.now) },
+          healthEvents: [],
+          device: {
+            ...createDeviceState(device.deviceId),
+            isSyncEnabled: device.isSyncEnabled,
+            hasCloudAccountChanged: device.hasCloudAccountChanged,
+            isCloudResetPending: true,
+          },
+        });
+        return device.healthConnected;
+      });
+
+      // The deletion is committed, so one failing service must not stop the others.
+      await Promise.allSettled([
+        enqueueTask(() => repository.removeOldGenerations()),
+        services.widgets.clearStorage(),
+        services.reminders.cancel(),
+        discardToken(services),
+        wasHealthConnected && services.health.disconnect(),
+        syncRecords(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { type BottleActions, createBottleActions } from './actions/bottles';
+import { createDeletionActions, type DeletionActions } from './actions/deletion';
+import { createHabitActions, type HabitActions } from './actions/habits';
+import { createLevelCheckActions, type LevelCheckActions } from './actions/levelChecks';
+import { createLoadingActions, type LoadingActions } from './actions/loading';
+import { createNightActions, type NightActions } from './actions/nights';
+import { createPlanActions, type PlanActions, startPlanEffect } from './actions/plans';
+import { createProfileActions, type ProfileActions } from './actions/profile';
+import { type BackupActions, createBackupActions } from './backup/backupActions';
+import { type ActionContext, createActionContext } from './store/actionContext';
+import type { AppState } from './store/appState';
+import { startRollover } from './store/startRollover';
+import { createSyncActions, startSyncEffect, type SyncActions } from './sync/syncActions';
+import type { Services } from '../services/types';
+import type { Unsubscribe } from '../services/unsubscribe';
+
+export type AppActions = BackupActions &
+  BottleActions &
+  DeletionActions &
+  HabitActions &
+  LevelCheckActions &
+  LoadingActions &
+  NightActions &
+  PlanActions &
+  ProfileActions &
+  SyncActions;
+
+export interface AppStore {
+  state: StoreApi<AppState>;
+  actions: AppActions;
+  /** Loads the stored data, keeps `nightDate` current and runs the effects, until stopped. */
+  start(): Unsubscribe;
+}
+
+/** Runs while `status` is `ready`, also before onboarding. */
+type Effect = (context: ActionContext, actions: AppActions) => Unsubscribe;
+
+const EFFECTS: readonly Effect[] = [startPlanEffect, startSyncEffect];
+
+function createActions(context: ActionContext): AppActions {
+  const syncActions = createSyncActions(context);
+  return {
+    ...createBackupActions(context),
+    ...createBottleActions(context),
+    ...createDeletionActions(context, syncActions),
+    ...createHabitActions(context),
+    ...createLevelCheckActions(context),
+    ...createLoadingActions(context),
+    ...createNightActions(context),
+    ...createPlanActions(context),
+    ...createProfileActions(context),
+    ...syncActions,
+  };
+}
+
+function startEffects(context: ActionContext, actions: AppActions): Unsubscribe {
+  let stopFunctions: Unsubscribe[] = [];
+  function setRunning(isRunning: boolean): void {
+    for (const stopEffect of stopFunctions) stopEffect();
+    stopFunctions = isRunning ? EFFECTS.map((startEffect) => startEffect(context, actions)) : [];
+  }
+
+  setRunning(context.state.getState().status === 'ready');
+  const unsubscribe = context.state.subscribe(({ status }, previous) => {
+    if (status !== previous.status) setRunning(status === 'ready');
+  });
+  return () => {
+    unsubscribe();
+    setRunning(false);
+  };
+}
+
+export function createAppStore(services: Services): AppStore {
+  const context = createActionContext(services);
+  const actions = createActions(context);
+  return {
+    state: context.state,
+    actions,
+    start() {
+      const stopRollover = startRollover(context);
+      const stopEffects = startEffects(context, actions);
+      void actions.loadData();
+      return () => {
+        stopRollover();
+        stopEffects();
+      };
+    },
+  };
+}
