@@ -13,6 +13,8 @@ export interface HealthService {
   /** The health store's name on screen. */
   readonly storeName: string;
   requestRead(): Promise<HealthAccess>;
+  /** The current access, without a prompt. The user can change it in the system settings. */
+  getAccess(): Promise<HealthAccess>;
   /** Resolves to an empty list when access is denied. */
   listWorkouts(since: Date): Promise<Workout[]>;
   disconnect(): Promise<void>;

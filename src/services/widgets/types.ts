@@ -1,5 +1,8 @@
 import type { LocalDate } from '../../engine';
 
+/** The number of nights, ending with tonight, that a wide widget shows. */
+export const STRIP_NIGHT_COUNT = 7;
+
 export interface WidgetSnapshot {
   /** The night that the empty log pattern refers to. */
   firstNightDate: LocalDate;
