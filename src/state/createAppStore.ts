@@ -9,10 +9,16 @@ import { createNightActions, type NightActions } from './actions/nights';
 import { createPlanActions, type PlanActions, startPlanEffect } from './actions/plans';
 import { createProfileActions, type ProfileActions } from './actions/profile';
 import { type BackupActions, createBackupActions } from './backup/backupActions';
+import { createHealthActions, type HealthActions, startHealthEffect } from './health/healthActions';
+import { createReminderActions, type ReminderActions } from './reminders/reminderActions';
+import { startReminderEffect } from './reminders/startReminderEffect';
 import { type ActionContext, createActionContext } from './store/actionContext';
 import type { AppState } from './store/appState';
 import { startRollover } from './store/startRollover';
 import { createSyncActions, startSyncEffect, type SyncActions } from './sync/syncActions';
+import { createWidgetHandler } from './widgets/createWidgetHandler';
+import { createWidgetActions, type WidgetActions } from './widgets/widgetActions';
+import { runAfterWidgetTaps, startWidgetEffect } from './widgets/widgetEffects';
 import type { Services } from '../services/types';
 import type { Unsubscribe } from '../services/unsubscribe';
 
@@ -20,12 +26,15 @@ export type AppActions = BackupActions &
   BottleActions &
   DeletionActions &
   HabitActions &
+  HealthActions &
   LevelCheckActions &
   LoadingActions &
   NightActions &
   PlanActions &
   ProfileActions &
-  SyncActions;
+  ReminderActions &
+  SyncActions &
+  WidgetActions;
 
 export interface AppStore {
   state: StoreApi<AppState>;
@@ -37,21 +46,32 @@ export interface AppStore {
 /** Runs while `status` is `ready`, also before onboarding. */
 type Effect = (context: ActionContext, actions: AppActions) => Unsubscribe;
 
-const EFFECTS: readonly Effect[] = [startPlanEffect, startSyncEffect];
+const EFFECTS: readonly Effect[] = [
+  startWidgetEffect,
+  startReminderEffect,
+  startHealthEffect,
+  runAfterWidgetTaps(startPlanEffect),
+  startSyncEffect,
+];
 
 function createActions(context: ActionContext): AppActions {
+  const nightActions = createNightActions(context);
+  const profileActions = createProfileActions(context);
   const syncActions = createSyncActions(context);
   return {
     ...createBackupActions(context),
     ...createBottleActions(context),
     ...createDeletionActions(context, syncActions),
     ...createHabitActions(context),
+    ...createHealthActions(context),
     ...createLevelCheckActions(context),
     ...createLoadingActions(context),
-    ...createNightActions(context),
+    ...nightActions,
     ...createPlanActions(context),
-    ...createProfileActions(context),
+    ...profileActions,
+    ...createReminderActions(context, profileActions),
     ...syncActions,
+    ...createWidgetActions(context, nightActions),
   };
 }
 
@@ -75,6 +95,7 @@ function startEffects(context: ActionContext, actions: AppActions): Unsubscribe 
 export function createAppStore(services: Services): AppStore {
   const context = createActionContext(services);
   const actions = createActions(context);
+  services.widgets.registerHandler(createWidgetHandler(context, actions));
   return {
     state: context.state,
     actions,

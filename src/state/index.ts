@@ -4,6 +4,7 @@ export type { OnboardingInput } from './actions/profile';
 export type { BackupPreview, PickedBackup } from './backup/backupActions';
 export { type AppActions, type AppStore, createAppStore } from './createAppStore';
 export { SaveError, UserError } from './errors';
+export * from './health/healthSelectors';
 export { parseCapacity, parseRemainingDrops, type ParseResult } from './inputRules';
 export type { UnreadableCause } from './persistence/UnreadableDataError';
 export {
@@ -24,6 +25,12 @@ export {
   type Profile,
   type SyncedRecords,
 } from './records/schemas';
+export {
+  DEFAULT_REMINDER_TIME,
+  type ReminderStatus,
+  selectReminderStatus,
+  selectReminderTime,
+} from './reminders/reminderActions';
 export { type BottleSummary, selectBottle } from './selectors/bottle';
 export { createSelector } from './selectors/createSelector';
 export * from './selectors/history';

@@ -39,6 +39,7 @@ export function createActionContext(services: Services): ActionContext {
     unreadableCause: null,
     nightDate: getNightDate(services.clock.getNow()),
     cloudFailure: null,
+    isReminderRefused: false,
   }));
   const enqueueTask = createTaskQueue();
 

@@ -12,4 +12,6 @@ export interface AppState extends StoredData {
   nightDate: LocalDate;
   /** Why the last sync failed. */
   cloudFailure: CloudFailure | null;
+  /** Notifications were not allowed when the permission was last read. */
+  isReminderRefused: boolean;
 }
