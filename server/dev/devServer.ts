@@ -1,13 +1,13 @@
 import cors from 'cors';
 import express from 'express';
 
+import { startSmtpListener, type MailHandler } from './smtpListener';
+import { seedTestSubscribers } from './testSubscribers';
 import { createApp } from '../src/app';
 import { generateToken } from '../src/auth/secrets';
 import { parseConfig } from '../src/config';
 import { createContext } from '../src/context';
 import { startServer } from '../src/server';
-import { startSmtpListener, type MailHandler } from './smtpListener';
-import { seedTestSubscribers } from './testSubscribers';
 
 export interface DevServerOptions {
   /** 0 selects an ephemeral port. */

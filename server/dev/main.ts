@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 
-import { closeOnSignal } from '../src/server';
 import { startDevServer } from './devServer';
 import type { Mail } from './smtpListener';
 import { TEST_SUBSCRIBERS } from './testSubscribers';
+import { closeOnSignal } from '../src/server';
 
 // Tests that spawn this entry parse its output, so the formats are an interface.
 

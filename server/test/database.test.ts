@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import * as schema from '../src/database/schema';
+import { idempotencyKeys, sessions, signInCodes, signInEvents } from '../src/database/schema';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/time';
 import { OTHER_EMAIL } from './support/client';
 import { createDatabasePath } from './support/environment';
@@ -17,11 +17,11 @@ it.each([
 
 describe('the hourly purge', () => {
   it.each([
-    ['signInCodes', 10 * MINUTE_MS],
-    ['signInEvents', DAY_MS],
-    ['idempotencyKeys', 30 * DAY_MS],
-    ['sessions', 90 * DAY_MS],
-  ] as const)('deletes %s after %i ms and no earlier', async (tableName, lifetimeMs) => {
+    ['signInCodes', 10 * MINUTE_MS, signInCodes],
+    ['signInEvents', DAY_MS, signInEvents],
+    ['idempotencyKeys', 30 * DAY_MS, idempotencyKeys],
+    ['sessions', 90 * DAY_MS, sessions],
+  ])('deletes %s after %i ms and no earlier', async (_tableName, lifetimeMs, table) => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     onTestFinished(() => void vi.useRealTimers());
     const { server, token } = await startServerWithSubscriber();
@@ -32,7 +32,7 @@ describe('the hourly purge', () => {
     function countRowsAfter(durationMs: number) {
       server.advanceClock(durationMs);
       vi.advanceTimersByTime(HOUR_MS);
-      return server.context.database.$count(schema[tableName]);
+      return server.context.database.$count(table);
     }
     expect(await countRowsAfter(lifetimeMs - 1)).toBe(1);
     expect(await countRowsAfter(1)).toBe(0);

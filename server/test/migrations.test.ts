@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import journal from '../drizzle/meta/_journal.json';
-import { MIGRATIONS_DIRECTORY, openDatabase } from '../src/database/connection';
 import { createDatabasePath, createTemporaryDirectory } from './support/environment';
 import { startTestServer } from './support/testServer';
+import journal from '../drizzle/meta/_journal.json';
+import { MIGRATIONS_DIRECTORY, openDatabase } from '../src/database/connection';
 
 // Each fixture is a dump of a released database format, holding the same data as at START_TIME.
 // A fixture is never edited: a new migration adds a dump of the previous one, migrated.
@@ -91,4 +91,9 @@ it('keeps child rows when a migration rebuilds their parent table', () => {
 
   const { databasePath, tables } = restoreFixture('0000_initial.sql');
   expect(readTables(migrateDatabase(databasePath, migrationsDirectory))).toEqual(tables);
+});
+
+it('has increasing journal timestamps, because Drizzle skips a migration dated earlier', () => {
+  const timestamps = journal.entries.map((entry) => entry.when);
+  expect(timestamps).toEqual([...new Set(timestamps)].sort((left, right) => left - right));
 });

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import committedDocument from '../openapi.json';
-import { createOpenApiDocument } from '../src/openapi/document';
 import { startTestServer } from './support/testServer';
+import { createOpenApiDocument } from '../src/openapi/document';
 
 // The client in support/client.ts checks the responses of every other test against the document.
 

@@ -1,10 +1,10 @@
 import type { IRouter } from 'express';
 
 import type { Context } from '../context';
-import { getBearerToken } from '../http/bearerToken';
-import { parseInput, parseJsonBody } from '../http/input';
 import { createIpLimiter } from './ipLimiter';
 import { codeRequestSchema, verifyRequestSchema } from './schemas';
+import { getBearerToken } from '../http/bearerToken';
+import { parseInput, parseJsonBody } from '../http/input';
 
 export function registerAuthRoutes(router: IRouter, { config, accounts, signIn }: Context): void {
   const limitCodeRequests = createIpLimiter(config.signInIpLimit);

@@ -3,13 +3,13 @@ import type { IRouter, RequestHandler } from 'express';
 import { areSecretsEqual } from '../auth/secrets';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
-import { getBearerToken } from '../http/bearerToken';
-import { parseInput, parseJsonBody } from '../http/input';
 import {
   eventQuerySchema,
   sellerSubscriptionSchema,
   subscriptionParametersSchema,
 } from './schemas';
+import { getBearerToken } from '../http/bearerToken';
+import { parseInput, parseJsonBody } from '../http/input';
 
 export function registerSellerRoutes(router: IRouter, { config, seller }: Context): void {
   const requireApiKey: RequestHandler = (request, _response, next) => {

@@ -1,9 +1,9 @@
 import type { IRouter } from 'express';
 
 import type { Context } from '../context';
+import { actionParametersSchema, idempotencyKeySchema } from './schemas';
 import { getBearerToken } from '../http/bearerToken';
 import { parseInput } from '../http/input';
-import { actionParametersSchema, idempotencyKeySchema } from './schemas';
 
 export function registerSubscriptionRoutes(router: IRouter, context: Context): void {
   const { accounts, subscriptions } = context;

@@ -1,9 +1,9 @@
 import supertest, { type Response } from 'supertest';
 import { expect } from 'vitest';
 
-import type { SellerSubscription } from '../../src/seller/schemas';
 import { assertResponseMatchesContract } from './contract';
 import { SELLER_API_KEY, type Mailbox } from './environment';
+import type { SellerSubscription } from '../../src/seller/schemas';
 
 export const EMAIL = 'ada@example.com';
 export const OTHER_EMAIL = 'bea@example.com';

@@ -1,12 +1,12 @@
 import { onTestFinished } from 'vitest';
 
+import { createClient } from './client';
+import { createEnvironment, startMailbox } from './environment';
 import { createApp } from '../../src/app';
 import { parseConfig, type Environment } from '../../src/config';
 import { createContext } from '../../src/context';
 import type { SellerSubscription } from '../../src/seller/schemas';
 import { startServer } from '../../src/server';
-import { createClient } from './client';
-import { createEnvironment, startMailbox } from './environment';
 
 export const START_TIME = '2027-06-10T12:00:00.000Z';
 
