@@ -1,3 +1,4 @@
+import { createRandom } from './createRandom';
 import {
   addDays,
   computeTanState,
@@ -41,15 +42,6 @@ const PREP_PROBABILITIES: Record<PrepItem, number> = {
   moisturize: 0.6,
   washHands: 0.8,
 };
-
-/** Returns a linear congruential generator of numbers in [0, 1). */
-function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return state / 2 ** 32;
-  };
-}
 
 function getEveningTime(date: LocalDate): number {
   return getInstantOnNight(date, '21:00').getTime();

@@ -90,7 +90,7 @@ export function createBackupActions({ services, state, transact }: ActionContext
         const { records } = transaction.state;
         const importedRecords = markRestored(backup.records, records.resetAt);
         transaction.replaceData({ records: mergeRecords(records, importedRecords) });
-        transaction.updateDevice({ importedAt: transaction.now });
+        transaction.updateDevice({ recordsRetainedAt: transaction.now });
       }),
   };
 }

@@ -36,8 +36,11 @@ export const DeviceStateSchema = v.object({
   hasCloudAccountChanged: v.boolean(),
   /** A delete-all has not reached the cloud yet. */
   isCloudResetPending: v.boolean(),
-  /** When the user last imported a backup or accepted another cloud account. 0 if never. */
-  importedAt: InstantSchema,
+  /**
+   * When the user last imported a backup or turned sync on. A delete-all made elsewhere before
+   * that instant does not remove this device's records.
+   */
+  recordsRetainedAt: InstantSchema,
 
   healthConnected: v.boolean(),
   healthAccess: v.nullable(v.picklist(['granted', 'denied', 'undisclosed', 'unavailable'])),
@@ -66,7 +69,7 @@ export function createDeviceState(deviceId: string): DeviceState {
     isSyncEnabled: true,
     hasCloudAccountChanged: false,
     isCloudResetPending: false,
-    importedAt: 0,
+    recordsRetainedAt: 0,
     healthConnected: false,
     healthAccess: null,
     signedIn: false,

@@ -17,9 +17,8 @@ function mergeEntries(transaction: Transaction, entries: readonly CloudEntry[]):
 
   const sources = entries.flatMap((entry) => entry.records ?? []);
   const resetAt = Math.max(records.resetAt, ...sources.map((source) => source.resetAt));
-  // A delete-all that arrives late must not remove what the user imported after it.
-  const isImportLater = resetAt > records.resetAt && device.importedAt >= resetAt;
-  const localRecords = isImportLater ? markRestored(records, resetAt) : records;
+  const areRecordsRetained = resetAt > records.resetAt && device.recordsRetainedAt >= resetAt;
+  const localRecords = areRecordsRetained ? markRestored(records, resetAt) : records;
   const merged = mergeRecords(localRecords, ...sources);
   if (merged !== records) transaction.replaceData({ records: merged });
 }

@@ -23,14 +23,16 @@ export function selectSyncStatus({ device, cloudFailure }: AppState): SyncStatus
   return cloudFailure ?? 'on';
 }
 
-/** A delete-all made in one account must not remove the records of the other. */
-function acceptCloudAccount(transaction: Transaction): void {
-  transaction.replaceData({ records: { ...transaction.state.records, resetAt: 0 } });
-  transaction.updateDevice({
-    hasCloudAccountChanged: false,
-    isCloudResetPending: false,
-    importedAt: transaction.now,
-  });
+function enableSync(transaction: Transaction): void {
+  const { records, device } = transaction.state;
+  if (device.isSyncEnabled && !device.hasCloudAccountChanged) return;
+  transaction.updateDevice({ isSyncEnabled: true, recordsRetainedAt: transaction.now });
+
+  if (device.hasCloudAccountChanged) {
+    // A delete-all made in one account must not remove the records of the other.
+    transaction.replaceData({ records: { ...records, resetAt: 0 } });
+    transaction.updateDevice({ hasCloudAccountChanged: false, isCloudResetPending: false });
+  }
 }
 
 export function createSyncActions(context: ActionContext): SyncActions {
@@ -39,10 +41,8 @@ export function createSyncActions(context: ActionContext): SyncActions {
 
   function setSyncEnabled(isSyncEnabled: boolean): Promise<void> {
     return transact((transaction) => {
-      transaction.updateDevice({ isSyncEnabled });
-      if (isSyncEnabled && transaction.state.device.hasCloudAccountChanged) {
-        acceptCloudAccount(transaction);
-      }
+      if (isSyncEnabled) enableSync(transaction);
+      else transaction.updateDevice({ isSyncEnabled });
     });
   }
 
