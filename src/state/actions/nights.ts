@@ -1,5 +1,5 @@
 import { createHabitEvent } from './habits';
-import { BACKFILL_NIGHT_COUNT, type HabitType, type LocalDate } from '../../engine';
+import { addDays, BACKFILL_NIGHT_COUNT, type HabitType, type LocalDate } from '../../engine';
 import { assertDrops, assertInput, assertNotFuture } from '../inputRules';
 import { NIGHT_LOGS } from '../records/collections';
 import { type LogSource, type NightLog, PREP_ITEMS, type PrepItem } from '../records/schemas';
@@ -52,10 +52,9 @@ function findCoverage(
   next: AppState,
   { nightDate, drops }: BackfillInput,
 ): BackfillResult['coveredBy'] {
-  const before = selectTanState(previous);
-  const after = selectTanState(next);
-  const isUnchanged = before.level === after.level && before.pendingLevel === after.pendingLevel;
-  if (drops === 0 || !isUnchanged) return null;
+  const isLevelChanged = selectTanState(previous).level !== selectTanState(next).level;
+  const isDeveloping = nightDate === addDays(next.nightDate, -1);
+  if (drops === 0 || isLevelChanged || isDeveloping) return null;
   if (selectLevelChecks(next).some((check) => check.date > nightDate)) return 'levelCheck';
   return nightDate < selectProfile(next).startDate ? 'initialLevel' : null;
 }

@@ -6,6 +6,7 @@ import type { StoredData } from '../records/collections';
 import { createDeviceState } from '../records/deviceState';
 
 const KEY_PATTERN = /^tawny\.(\d+)\./;
+const PRIVATE_KEY_PATTERN = /\.(device$|healthEvents\.)/;
 
 function getKeyPrefix(generation: number): string {
   return `tawny.${generation}.`;
@@ -54,10 +55,11 @@ export class Repository {
     await this.journaledStorage.writeEntries(encodeChanges(previous, next));
   }
 
-  /** Reads each key separately. The value of a key that cannot be read is `null`. */
+  /** Omits health and account data. The value of a key that cannot be read is `null`. */
   async readRawEntries(): Promise<Record<string, string | null>> {
     const entries: Record<string, string | null> = {};
     for (const key of await this.listKeys()) {
+      if (PRIVATE_KEY_PATTERN.test(key)) continue;
       const [entry] = await this.storage.multiGet([key]).catch(() => []);
       entries[key] = entry?.[1] ?? null;
     }
