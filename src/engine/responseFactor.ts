@@ -5,7 +5,7 @@ import { replayHistory } from './replay';
 import type { LocalDate, TanHistory, TanState } from './types';
 
 /** Ridge penalty on `(responseFactor - 1)^2`, in squared level units. */
-const PRIOR_WEIGHT = 1;
+const PRIOR_WEIGHT = 0.5;
 /** About six months of weekly checks, so the factor follows a change of season or product. */
 const MAX_FITTED_CHECKS = 26;
 /** A check says nothing about the drops when they account for less level than this. */

@@ -142,6 +142,11 @@ describe('buildPlan', () => {
     expect(buildExample(state, 30, 4, 1).isReachable).toBe(true);
   });
 
+  it('aims for the target when a rising level is possible only at the edge of the tolerance', () => {
+    const state = { ...createState(), forecastFadeRate: 1.5 / 3.7505 };
+    expect(buildExample(state, 30, 4).eventLevel).toBeCloseTo(4, 1);
+  });
+
   it('rests every night when the level cannot fade in time', () => {
     const plan = buildExample(createState({ initialLevel: 3 }), 3, 1);
     expect(plan).toMatchObject({ schedule: [0, 0], unreachableReason: 'tooDark' });

@@ -7,7 +7,7 @@ import {
   computeResidualLevel,
   isOnTarget,
 } from './eventLevel';
-import { scheduleDrops } from './schedule';
+import { createFirstNightScheduler, scheduleDrops } from './schedule';
 
 export interface PlanRequest {
   eventDate: LocalDate;
@@ -109,11 +109,11 @@ export function createPlanCounter(
   const storedSchedule = getStoredSchedule(state, plan);
   const weights = computeNightWeights(state, storedSchedule.length);
   const addedLevel = computeAddedLevel(storedSchedule, weights);
+  const rebuildTonight = createFirstNightScheduler(weights, plan.targetDepth, everydayDepth);
   return (day) => {
     const eventLevel = computeResidualLevel(day, weights.length) + addedLevel;
-    const schedule = isOnTarget(eventLevel, plan.targetDepth)
-      ? storedSchedule
-      : scheduleDrops(day, weights, plan.targetDepth, everydayDepth);
-    return schedule[0] ?? 0;
+    return isOnTarget(eventLevel, plan.targetDepth)
+      ? (storedSchedule[0] ?? 0)
+      : rebuildTonight(day);
   };
 }

@@ -4,6 +4,8 @@ import type { DayState, Depth } from '../types';
 import { computeResidualLevel, LEVEL_TOLERANCE } from './eventLevel';
 
 const PREFERRED_DROPS_PER_DEPTH = 2;
+/** Hitting a narrower range of event levels is a subset-sum problem, which takes exponential time. */
+const MIN_LEVEL_RANGE = 0.001;
 
 interface Search {
   weights: readonly number[];
@@ -33,8 +35,8 @@ function assignNights(
   const { weights, targetDepth, maxDrops } = search;
   const totalWeight = search.cumulativeWeights[nightCount] ?? 0;
   const minLevel = targetDepth - LEVEL_TOLERANCE;
-  if (level > maxLevel || Math.min(maxLevel, level + maxDrops * totalWeight) < minLevel)
-    return null;
+  if (maxLevel - minLevel < MIN_LEVEL_RANGE) return null;
+  if (level > maxLevel || level + maxDrops * totalWeight < minLevel) return null;
   if (totalWeight === 0) return new Array<number>(nightCount).fill(0);
 
   const weight = weights[nightCount - 1] ?? 0;
