@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Drop } from './Drop';
-import { OptionCard } from './ui';
+import { OptionCard, OptionGroup } from './ui';
 import { DEPTH_COLORS } from '../constants/colors';
 import { DEPTH_DESCRIPTIONS } from '../constants/labels';
-import { SPACING } from '../constants/layout';
 import { DEPTHS, type Depth } from '../engine';
 import { formatDepth } from '../format';
 
@@ -16,7 +14,7 @@ interface DepthPickerProps {
 
 export function DepthPicker({ value, onChange }: DepthPickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Depth" style={styles.group}>
+    <OptionGroup label="Depth">
       {DEPTHS.map((depth) => (
         <OptionCard
           key={depth}
@@ -27,8 +25,6 @@ export function DepthPicker({ value, onChange }: DepthPickerProps): ReactElement
           onSelect={() => onChange(depth)}
         />
       ))}
-    </View>
+    </OptionGroup>
   );
 }
-
-const styles = StyleSheet.create({ group: { gap: SPACING.md } });

@@ -23,3 +23,17 @@ export const HABIT_LABELS: Record<HabitType, string> = {
 
 export const SUN_NOTICE =
   'Self-tan colours only the skin’s surface and gives no UV protection. You still need sunscreen.';
+
+export const CAPACITY_HINT = 'A 30 ml bottle holds about 600 drops.';
+
+/** The personal cloud's switch, by the kind of cloud store. */
+export const CLOUD_LABELS = {
+  sync: {
+    title: 'Sync with iCloud',
+    subtitle: 'Keeps your log in your own iCloud, ready for a new phone',
+  },
+  backup: {
+    title: 'Back up with Android',
+    subtitle: 'Keeps your log in your own Android backup, ready for a new phone',
+  },
+};

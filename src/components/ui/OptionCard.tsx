@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from './CheckRow';
 import { usePalette } from './palette';
@@ -7,6 +7,17 @@ import { RowFill } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { RADII, SPACING } from '../../constants/layout';
+
+export function OptionGroup({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {children}
+    </View>
+  );
+}
 
 interface OptionCardProps {
   title: string;
@@ -16,7 +27,6 @@ interface OptionCardProps {
   onSelect(): void;
 }
 
-/** One option of a radio group. */
 export function OptionCard({
   title,
   description,
@@ -46,6 +56,7 @@ export function OptionCard({
 }
 
 const styles = StyleSheet.create({
+  group: { gap: SPACING.md },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

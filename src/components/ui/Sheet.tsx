@@ -54,7 +54,11 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactE
           aria-label={title}
           style={[
             styles.sheet,
-            { backgroundColor: palette.background, paddingBottom: insets.bottom + SPACING.md },
+            {
+              backgroundColor: palette.background,
+              borderColor: palette.border,
+              paddingBottom: insets.bottom + SPACING.md,
+            },
             offsetStyle,
           ]}
         >
@@ -92,8 +96,20 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactE
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADII.hero, borderTopRightRadius: RADII.hero },
-  header: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
+  sheet: {
+    flexShrink: 1,
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+  },
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: RADII.pill },
   title: { fontSize: 24, lineHeight: 30 },
   body: { flexShrink: 1 },

@@ -3,8 +3,10 @@ import {
   use,
   useEffect,
   useState,
+  type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type SetStateAction,
 } from 'react';
 
 import type { ButtonAction } from './TextButton';
@@ -19,7 +21,7 @@ export interface Toast {
   action?: ButtonAction;
 }
 
-type ToastSetter = (toast: Toast | null) => void;
+type ToastSetter = Dispatch<SetStateAction<Toast | null>>;
 
 export const CurrentToastContext = createContext<Toast | null>(null);
 const ToastSetterContext = createContext<ToastSetter | null>(null);

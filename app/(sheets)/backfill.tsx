@@ -1,0 +1,1 @@
+export { BackfillSheet as default } from '../../src/features/tonight/BackfillSheet';

@@ -1,0 +1,1 @@
+export { NightSheet as default } from '../../../src/features/tonight/NightSheet';

@@ -1,0 +1,1 @@
+export { InitialLevelScreen as default } from '../../src/features/onboarding/InitialLevelScreen';

@@ -1,0 +1,1 @@
+export { TargetScreen as default } from '../../src/features/onboarding/TargetScreen';
