@@ -40,7 +40,10 @@ export function createWidgetService(): WidgetService {
         return tap ? [{ ...tap, nightDate }] : [];
       }),
 
-    removeTap: async (nightDate) => storage.remove(TAP_KEY_PREFIX + nightDate),
+    async removeTap(nightDate) {
+      storage.remove(TAP_KEY_PREFIX + nightDate);
+      ExtensionStorage.reloadWidget();
+    },
 
     async clearStorage() {
       // Without a snapshot the extension writes no further taps.

@@ -1,0 +1,38 @@
+import type { TestServices } from './createTestServices';
+import { createOnboardedStore, createTestStore, type TestStore } from './createTestStore';
+import { EFFECT_DELAY_MS } from '../src/state/store/startEffectTask';
+
+// These helpers need Jest's fake timers.
+
+export interface RunningApp extends TestStore {
+  /** Ends the process: effects stop, and only the services keep their contents. */
+  close(): void;
+  /** Returns to the foreground, at the local time `now` if one is given. */
+  resume(now?: string): Promise<void>;
+}
+
+/** Runs the pending effects, and those that they trigger. */
+export function flushEffects(): Promise<void> {
+  return jest.advanceTimersByTimeAsync(5 * EFFECT_DELAY_MS);
+}
+
+/** Starts a store, with its effects, on what `services` have stored. */
+export async function launchApp(services: TestServices): Promise<RunningApp> {
+  const store = await createTestStore(services);
+  const close = store.start();
+  await flushEffects();
+  return {
+    ...store,
+    close,
+    resume(now) {
+      if (now) services.clock.setNow(now);
+      services.lifecycle.emitForeground();
+      return flushEffects();
+    },
+  };
+}
+
+/** Launches an onboarded app with target 2 and no color, on 10 June 2027 at 21:00. */
+export async function launchOnboardedApp(): Promise<RunningApp> {
+  return launchApp((await createOnboardedStore()).services);
+}
