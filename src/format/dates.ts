@@ -32,9 +32,12 @@ export function formatDayMonth(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'withYear');
 }
 
-/** "Today", "Yesterday" or "Friday 8 January". */
+/** "Today", "Yesterday" or "Friday 8 January", with the year when it is not that of `today`. */
 export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
-  return ['Today', 'Yesterday'][countDaysBetween(date, today)] ?? formatDate(date);
+  return (
+    ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
+    `${formatDate(date, 'weekday')} ${formatDayMonth(date, today)}`
+  );
 }
 
 /** "Tonight", "Last night" or "Friday 8 January". */

@@ -15,3 +15,8 @@ export function formatLevel(level: number): string {
 export function formatDepth(depth: Depth): string {
   return `${depth} · ${DEPTH_NAMES[depth]}`;
 }
+
+/** "5%" for a `fraction` of 0.05. */
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type FlatListProps } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -17,8 +17,10 @@ import { RADII, SPACING } from '../../constants/layout';
 
 /** Room at the end of the content, so that the last control can scroll clear of a toast. */
 const TOAST_CLEARANCE = 76;
+/** The extent of a `list` that stays mounted, in viewport heights. */
+const LIST_WINDOW_SIZE = 5;
 
-interface ScreenProps extends PropsWithChildren {
+interface ScreenProps<Item> extends PropsWithChildren {
   /** A `TabHeader` or `StackHeader`. */
   header: ReactNode;
   /** When given, it is drawn with `header` on the full-bleed gradient. */
@@ -29,16 +31,19 @@ interface ScreenProps extends PropsWithChildren {
   backdrop?: ReactNode;
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
+  /** Items after `children`, rendered only as they near the viewport. */
+  list?: Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'>;
 }
 
-export function Screen({
+export function Screen<Item>({
   header,
   hero,
   footer,
   backdrop,
   isTab,
+  list,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenProps<Item>): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
@@ -48,6 +53,27 @@ export function Screen({
   const topPalette = hero ? HERO_PALETTE : palette;
   const topStyle = [styles.top, { paddingTop: insets.top + SPACING.md }];
   const bottomInset = isTab || footer ? 0 : insets.bottom;
+  const scrollProps = {
+    onScroll: handleScroll,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: { paddingBottom: bottomInset + (footer ? SPACING.md : TOAST_CLEARANCE) },
+  } as const;
+  const content = (
+    <>
+      {hero ? (
+        <>
+          <View style={styles.overscroll} />
+          <HeroSurface style={[topStyle, styles.hero]}>
+            {header}
+            {hero}
+          </HeroSurface>
+        </>
+      ) : (
+        <View style={topStyle}>{header}</View>
+      )}
+      <View style={styles.content}>{children}</View>
+    </>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -56,26 +82,17 @@ export function Screen({
       <FocusedStatusBar isOnLightSurface={topPalette === LIGHT_PALETTE} />
       {backdrop}
       <View style={styles.fill}>
-        <Animated.ScrollView
-          onScroll={handleScroll}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            paddingBottom: bottomInset + (footer ? SPACING.md : TOAST_CLEARANCE),
-          }}
-        >
-          {hero ? (
-            <>
-              <View style={styles.overscroll} />
-              <HeroSurface style={[topStyle, styles.hero]}>
-                {header}
-                {hero}
-              </HeroSurface>
-            </>
-          ) : (
-            <View style={topStyle}>{header}</View>
-          )}
-          <View style={styles.content}>{children}</View>
-        </Animated.ScrollView>
+        {list ? (
+          <Animated.FlatList
+            {...scrollProps}
+            {...list}
+            ListHeaderComponent={content}
+            CellRendererComponentStyle={styles.listItem}
+            windowSize={LIST_WINDOW_SIZE}
+          />
+        ) : (
+          <Animated.ScrollView {...scrollProps}>{content}</Animated.ScrollView>
+        )}
         <ToastOutlet bottomInset={bottomInset} />
       </View>
       {footer && (
@@ -117,6 +134,7 @@ const styles = StyleSheet.create({
     backgroundColor: HERO_PALETTE.background,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+  listItem: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   statusBarCover: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });
