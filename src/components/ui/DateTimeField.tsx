@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { usePalette } from './palette';
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
@@ -32,9 +32,7 @@ export function DateTimeField({
         icon={MODE_ICONS[pickerProps.mode]}
         title={label}
         subtitle={valueText}
-        trailing={
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="secondaryText" />
-        }
+        isExpanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (

@@ -19,9 +19,16 @@ interface RowLabelProps {
 interface ListRowProps extends RowLabelProps {
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** For a row that shows and hides the content beneath it. */
+  isExpanded?: boolean;
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?(): void;
+}
+
+function getChevronName(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-forward';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
 }
 
 export function ListRow({
@@ -30,6 +37,7 @@ export function ListRow({
   icon,
   isDestructive,
   isDisabled,
+  isExpanded,
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
@@ -46,13 +54,15 @@ export function ListRow({
           </Text>
         )}
       </RowFill>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="secondaryText" />)}
+      {trailing ??
+        (onPress && <Icon name={getChevronName(isExpanded)} size={18} tone="secondaryText" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
+      aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.row}
