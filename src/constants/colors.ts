@@ -64,6 +64,19 @@ export const DEPTH_COLORS = {
   4: '#7E4A22',
 } as const satisfies Record<Depth, string>;
 
+/** The colours of levels 0.5 to 4.5, in half steps. */
+export const HALF_STEP_COLORS = [
+  '#F3E0C2',
+  DEPTH_COLORS[1],
+  '#E1B784',
+  DEPTH_COLORS[2],
+  '#C48B50',
+  DEPTH_COLORS[3],
+  '#985F2D',
+  DEPTH_COLORS[4],
+  '#663A19',
+] as const;
+
 export const BACKDROP_COLOR = 'rgba(12, 8, 5, 0.6)';
 export const CARD_SHADOW = '0 4px 14px rgba(43, 26, 14, 0.06)';
 export const OVERLAY_SHADOW = '0 8px 24px rgba(12, 8, 5, 0.28)';

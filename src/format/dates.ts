@@ -5,6 +5,8 @@ import { countDaysBetween, toDate, type LocalDate } from '../engine';
 const DATE_PATTERNS = {
   /** Friday 8 January */
   full: 'EEEE d MMMM',
+  /** Fri 8 Jan */
+  shortFull: 'EEE d MMM',
   /** 8 January 2027 */
   withYear: 'd MMMM yyyy',
   /** 8 January */
@@ -21,6 +23,8 @@ const DATE_PATTERNS = {
   day: 'd',
   /** January 2027 */
   month: 'MMMM yyyy',
+  /** Jan */
+  shortMonth: 'MMM',
 } as const;
 
 export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 'full'): string {
