@@ -5,7 +5,7 @@ export type { DropReason, DropRecommendation } from './count';
 export * from './dates';
 export { computeHabitImpacts } from './habits';
 export type { HabitImpact } from './habits';
-export { getDepthBand } from './level';
+export { DEPTH_BAND_RADIUS, getDepthBand } from './level';
 export * from './logPatterns';
 export { buildPlan, resolvePlan } from './plan/plan';
 export type { BuiltPlan, PlanRequest, ResolvedPlan, UnreachableReason } from './plan/plan';

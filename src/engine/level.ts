@@ -2,7 +2,7 @@ import { BASE_FADE_RATE, LEVEL_PER_DROP } from './constants';
 import { DEPTHS } from './types';
 import type { DayState, Depth } from './types';
 
-const DEPTH_BAND_RADIUS = 0.5;
+export const DEPTH_BAND_RADIUS = 0.5;
 
 export function hasReachedDepth(level: number, depth: Depth): boolean {
   return level >= depth - DEPTH_BAND_RADIUS;
