@@ -21,9 +21,10 @@ const DateTimePicker: Services['DateTimePicker'] = () => null;
 
 /** Replace a service by spreading: `{ ...createTestServices(), cloud }`. */
 export function createTestServices() {
+  const clock = new FakeClock();
   return {
     auth: new FakeAuthService(),
-    clock: new FakeClock(),
+    clock,
     cloud: new FakeCloudStore(),
     DateTimePicker,
     dialog: new FakeDialogService(),
@@ -36,7 +37,7 @@ export function createTestServices() {
     network: new FakeNetworkService(),
     reminders: new FakeReminderScheduler(),
     storage: new FakeStorage(),
-    subscription: new FakeSubscriptionService(),
+    subscription: new FakeSubscriptionService(clock),
     systemUi: new FakeSystemUiService(),
     tokenStore: new FakeTokenStore(),
     widgets: new FakeWidgetService(),

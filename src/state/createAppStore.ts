@@ -1,5 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { createSignInActions, type SignInActions } from './account/signInActions';
+import { startSubscriptionEffect } from './account/startSubscriptionEffect';
+import { createSubscriptionActions, type SubscriptionActions } from './account/subscriptionActions';
 import { type BottleActions, createBottleActions } from './actions/bottles';
 import { createDeletionActions, type DeletionActions } from './actions/deletion';
 import { createHabitActions, type HabitActions } from './actions/habits';
@@ -33,6 +36,8 @@ export type AppActions = BackupActions &
   PlanActions &
   ProfileActions &
   ReminderActions &
+  SignInActions &
+  SubscriptionActions &
   SyncActions &
   WidgetActions;
 
@@ -52,6 +57,7 @@ const EFFECTS: readonly Effect[] = [
   startHealthEffect,
   runAfterWidgetTaps(startPlanEffect),
   startSyncEffect,
+  startSubscriptionEffect,
 ];
 
 function createActions(context: ActionContext): AppActions {
@@ -70,6 +76,8 @@ function createActions(context: ActionContext): AppActions {
     ...createPlanActions(context),
     ...profileActions,
     ...createReminderActions(context, profileActions),
+    ...createSignInActions(context),
+    ...createSubscriptionActions(context),
     ...syncActions,
     ...createWidgetActions(context, nightActions),
   };

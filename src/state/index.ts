@@ -1,3 +1,6 @@
+export * from './account/accountSelectors';
+export { hasErrorCode } from './account/RequestError';
+export { type CodeRequest, parseSignInCode, SIGN_IN_CODE_LENGTH } from './account/signInActions';
 export type { BackfillInput, BackfillResult, LogTap } from './actions/nights';
 export type { PlanInput } from './actions/plans';
 export type { OnboardingInput } from './actions/profile';

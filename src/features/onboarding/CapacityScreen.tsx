@@ -6,14 +6,12 @@ import { OnboardingStep } from './OnboardingStep';
 import { Button, ListGroup, ListRow, SwitchRow, TextField } from '../../components/ui';
 import { CAPACITY_HINT, CLOUD_LABELS } from '../../constants/labels';
 import { useServices } from '../../services/ServicesContext';
-import { parseCapacity, useAppState } from '../../state';
+import { parseCapacity, selectAccountEmail, useAppState } from '../../state';
 
 export function CapacityScreen(): ReactElement {
   const { cloud } = useServices();
   const { draft, updateDraft } = useDraft();
-  const accountEmail = useAppState((state) =>
-    state.device.signedIn ? state.device.accountEmail : null,
-  );
+  const accountEmail = useAppState(selectAccountEmail);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function submitCapacity(): void {

@@ -17,3 +17,11 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+export function createTimeoutError(): ApiError {
+  return new ApiError('timeout', 'That took too long. Try again.');
+}
+
+export function createUnreachableError(): ApiError {
+  return new ApiError('unreachable', 'We couldn’t connect. Check your connection and try again.');
+}

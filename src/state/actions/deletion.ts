@@ -1,4 +1,4 @@
-import type { Services } from '../../services/types';
+import { discardToken } from '../account/session';
 import { createDeviceState } from '../records/deviceState';
 import { getNextResetAt } from '../records/merge';
 import { EMPTY_RECORDS } from '../records/schemas';
@@ -8,13 +8,6 @@ import type { SyncActions } from '../sync/syncActions';
 export interface DeletionActions {
   /** If the cloud is unavailable, a later sync removes the synced copies. */
   deleteAllData(): Promise<void>;
-}
-
-async function discardToken({ auth, tokenStore }: Services): Promise<void> {
-  const token = await tokenStore.getToken().catch(() => null);
-  // Revocation needs the network, which a delete-all must not wait for.
-  if (token) auth.signOut(token).catch(() => undefined);
-  await tokenStore.clearToken();
 }
 
 export function createDeletionActions(

@@ -49,10 +49,16 @@ export const DeviceStateSchema = v.object({
   accountUserId: v.nullable(v.string()),
   accountEmail: v.nullable(v.string()),
   deliveryCache: v.nullable(DeliveryCacheSchema),
-  /** An action whose outcome is unknown. A retry sends the same `idempotencyKey`. */
-  pendingSubscriptionAction: v.nullable(
-    v.object({ action: v.picklist(SUBSCRIPTION_ACTIONS), idempotencyKey: v.string() }),
+  /** Actions last sent on `date`, with an unknown outcome. A retry sends the same key. */
+  pendingSubscriptionActions: v.array(
+    v.object({
+      action: v.picklist(SUBSCRIPTION_ACTIONS),
+      idempotencyKey: v.string(),
+      date: LocalDateSchema,
+    }),
   ),
+  /** When an extra bottle was last ordered. The server's subscription does not show it. */
+  reorderedAt: v.nullable(InstantSchema),
 });
 
 export type Appearance = (typeof APPEARANCES)[number];
@@ -76,7 +82,8 @@ export function createDeviceState(deviceId: string): DeviceState {
     accountUserId: null,
     accountEmail: null,
     deliveryCache: null,
-    pendingSubscriptionAction: null,
+    pendingSubscriptionActions: [],
+    reorderedAt: null,
   };
 }
 

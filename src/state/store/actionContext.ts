@@ -5,6 +5,7 @@ import { createTaskQueue } from './createTaskQueue';
 import { Transaction } from './Transaction';
 import { getNightDate } from '../../engine';
 import type { Services } from '../../services/types';
+import { INITIAL_ACCOUNT_STATE } from '../account/accountState';
 import { throwSaveError, UserError } from '../errors';
 import { EMPTY_DATA } from '../persistence/deviceFormat';
 import { Repository } from '../persistence/Repository';
@@ -40,6 +41,7 @@ export function createActionContext(services: Services): ActionContext {
     nightDate: getNightDate(services.clock.getNow()),
     cloudFailure: null,
     isReminderRefused: false,
+    account: INITIAL_ACCOUNT_STATE,
   }));
   const enqueueTask = createTaskQueue();
 

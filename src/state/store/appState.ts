@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../engine';
+import type { AccountState } from '../account/accountState';
 import type { UnreadableCause } from '../persistence/UnreadableDataError';
 import type { StoredData } from '../records/collections';
 
@@ -14,4 +15,5 @@ export interface AppState extends StoredData {
   cloudFailure: CloudFailure | null;
   /** Notifications were not allowed when the permission was last read. */
   isReminderRefused: boolean;
+  account: AccountState;
 }

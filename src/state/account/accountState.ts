@@ -1,0 +1,21 @@
+import type { SubscriptionAction } from '../records/deviceState';
+
+/** The outcome of the last request. Under `failed`, the server answered with an error. */
+export type Connection = 'connecting' | 'online' | 'offline' | 'failed';
+
+/** The account state that is not stored. Each sign-in resets it. */
+export interface AccountState {
+  /** Increases at each sign-in, so that a response from an earlier session can be discarded. */
+  sessionNumber: number;
+  connection: Connection;
+  runningAction: SubscriptionAction | null;
+  /** An action that got no response, and that a later refresh showed to be applied. */
+  recoveredAction: SubscriptionAction | null;
+}
+
+export const INITIAL_ACCOUNT_STATE: AccountState = {
+  sessionNumber: 0,
+  connection: 'connecting',
+  runningAction: null,
+  recoveredAction: null,
+};
