@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
-import { DROP_PATH } from './Drop';
 import { DEPTH_COLORS } from '../constants/colors';
+import { DROP_PATH } from '../constants/shapes';
 
 /** An illustration of three overlapping drops, from light to deep. */
 export function DropCluster({ size }: { size: number }): ReactElement {

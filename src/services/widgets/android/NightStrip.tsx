@@ -3,11 +3,11 @@ import { FlexWidget, OverlapWidget, SvgWidget } from 'react-native-android-widge
 
 import { FixedText } from './FixedText';
 import { HERO_PALETTE } from '../../../constants/colors';
+import { DROP_PATH } from '../../../constants/shapes';
 import { addDays, listDates, type LocalDate } from '../../../engine';
 import { formatDate } from '../../../format';
 import { STRIP_NIGHT_COUNT } from '../types';
 
-const DROP_PATH = 'M12 1C9.5 4.5 1 13.8 1 20a11 11 0 0 0 22 0C23 13.8 14.5 4.5 12 1Z';
 const DROP_SIZE = { width: 27, height: 36 };
 
 interface NightStripProps {
