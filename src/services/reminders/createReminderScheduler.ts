@@ -32,7 +32,10 @@ function createTrigger(instant: Date): Notifications.SchedulableNotificationTrig
   };
 }
 
-/** A reminder's identifier is its night date, so scheduling a night again replaces its reminder. */
+/**
+ * A reminder's identifier is its night date, so scheduling a night again replaces its reminder, and
+ * the iOS widget's intent can remove it.
+ */
 async function schedule(time: string, nightDates: readonly LocalDate[]): Promise<void> {
   await createChannel();
   await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
