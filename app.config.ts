@@ -10,6 +10,7 @@ import { withAccentColor } from './plugins/withAccentColor';
 import { withBackupRules } from './plugins/withBackupRules';
 import { withHealthPrivacyActivity } from './plugins/withHealthPrivacyActivity';
 import { withoutRemoteNotifications } from './plugins/withoutRemoteNotifications';
+import { withWidgetImageProvider } from './plugins/withWidgetImageProvider';
 import { DARK_PALETTE, LIGHT_PALETTE } from './src/constants/colors';
 import { ANDROID_WIDGET_NAME, APP_GROUP } from './src/services/widgets/identifiers';
 
@@ -64,11 +65,10 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     icon: { light: './assets/images/icon.png', dark: './assets/images/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
-    entitlements: {
-      'com.apple.security.application-groups': [APP_GROUP],
-      // The plugin of react-native-cloud-storage would also create a public documents container.
-      'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${APP_ID}`,
-    },
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    // Adds the key-value store and a private, empty container, without which iOS gives no iCloud
+    // identity. The plugin of react-native-cloud-storage would make the container public.
+    usesIcloudStorage: true,
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_API_REASONS).map(([type, reasons]) => ({
@@ -96,6 +96,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // This plugin writes the entitlements of `usesIcloudStorage`.
+    ['expo-document-picker', { iCloudContainerEnvironment: 'Production' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-notifications',
@@ -134,6 +136,7 @@ const LOCAL_PLUGINS = [
   withBackupRules,
   withHealthPrivacyActivity,
   withoutRemoteNotifications,
+  withWidgetImageProvider,
 ];
 
 export default LOCAL_PLUGINS.reduce((result, withPlugin) => withPlugin(result), config);

@@ -138,6 +138,40 @@ describe('the widget', () => {
     expect(application.receiver?.map(({ $ }) => $['android:name'])).toContain('.widget.Tonight');
   });
 
+  it('replaces the library’s image provider, under the same authority', () => {
+    const libraryManifest = readText(
+      PROJECT_ROOT,
+      'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+    );
+    const [, className, authority] =
+      /<provider\s+android:name="(.+)"\s+android:authorities="(.+)"/.exec(libraryManifest) ?? [];
+    expect(application).toHaveProperty(
+      'provider',
+      expect.arrayContaining([
+        {
+          $: { 'android:name': `com.reactnativeandroidwidget${className}`, 'tools:node': 'remove' },
+        },
+        {
+          $: {
+            'android:name': '.WidgetImageProvider',
+            'android:authorities': authority,
+            'android:exported': 'true',
+          },
+        },
+      ]),
+    );
+  });
+
+  it('has the source of its image provider', () => {
+    expect(readText(mainDirectory, 'java/app/tawny/WidgetImageProvider.kt')).toContain(
+      'class WidgetImageProvider : RNWidgetImageProvider()',
+    );
+  });
+
+  it('can query the default launcher', () => {
+    expect(JSON.stringify(manifest.manifest.queries)).toContain('android.intent.category.HOME');
+  });
+
   it('updates every 30 minutes, so that it rolls over without the app', async () => {
     expect(await readXmlResource('@xml/widgetprovider_tonight')).toMatchObject({
       'appwidget-provider': { $: { 'android:updatePeriodMillis': '1800000' } },

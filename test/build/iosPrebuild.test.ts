@@ -27,10 +27,14 @@ beforeAll(() => prebuildCopy(directory, 'ios'));
 afterAll(() => removeDirectory(directory));
 
 describe('the app', () => {
-  it('is entitled to HealthKit, the key-value store and the App Group only', () => {
+  it('is entitled to HealthKit, iCloud and the App Group only', () => {
     expect(readPlist('ios/Tawny/Tawny.entitlements')).toEqual({
       ...APP_GROUP_ENTITLEMENT,
       'com.apple.developer.healthkit': true,
+      'com.apple.developer.icloud-container-environment': 'Production',
+      'com.apple.developer.icloud-container-identifiers': ['iCloud.app.tawny'],
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.ubiquity-container-identifiers': ['iCloud.app.tawny'],
       'com.apple.developer.ubiquity-kvstore-identifier': '$(TeamIdentifierPrefix)app.tawny',
     });
   });
