@@ -60,6 +60,21 @@ describe('syntax', () => {
   });
 });
 
+describe('the storage module', () => {
+  const swiftSource = readText(PROJECT_ROOT, 'modules/tawny-storage/ios/TawnyStorageModule.swift');
+
+  it('parses', () => {
+    expect(listSyntaxErrorLines(swiftSource)).toEqual([]);
+  });
+
+  it('defines the functions that TypeScript declares', () => {
+    const declaration = readText(PROJECT_ROOT, 'src/services/storageModule.ts');
+    expect(swiftSource.match(/(?<=Function\(")\w+/g)).toEqual(
+      declaration.match(/(?<=^ {2})\w+(?=\()/gm) ?? [],
+    );
+  });
+});
+
 describe('agreement with TypeScript', () => {
   it.each([
     ['appGroup', APP_GROUP],

@@ -7,6 +7,13 @@ import {
 } from 'react-native-cloud-storage';
 
 import type { CloudChangeReason, CloudStore } from './types';
+import { deviceStorage } from '../storage';
+import { storageModule } from '../storageModule';
+
+/** The device storage key of the iCloud identity that this installation syncs with. */
+const ACCEPTED_IDENTITY_KEY = 'acceptedCloudIdentity';
+/** Saved for a signed-out phone, so that its first sign-in counts as a change of account. */
+const NO_IDENTITY = 'none';
 
 const CHANGE_REASONS: Record<CloudKVChangeReason, CloudChangeReason> = {
   [CloudKVChangeReason.ServerChange]: 'remoteChange',
@@ -23,16 +30,38 @@ function isQuotaError(error: unknown): boolean {
   );
 }
 
-/**
- * `CloudStorage.isCloudAvailable` cannot serve here: it reads the ubiquity identity token, which
- * can be nil for a signed-in user when the app has no documents container.
- */
+function emitChange(reason: CloudChangeReason): void {
+  changeListeners.forEach((listener) => listener(reason));
+}
+
+function acceptAccount(): Promise<void> {
+  const identity = storageModule.getCloudIdentity() ?? NO_IDENTITY;
+  return deviceStorage.setItem(ACCEPTED_IDENTITY_KEY, identity);
+}
+
+function isCurrentIdentity(identity: string): boolean {
+  return identity !== NO_IDENTITY && storageModule.isCurrentCloudIdentity(identity);
+}
+
 async function assertAvailable(): Promise<void> {
-  if (!(await CloudKVStorage.sync())) throw new Error('The iCloud key-value store is unavailable.');
+  const [entry] = await deviceStorage.multiGet([ACCEPTED_IDENTITY_KEY]);
+  const acceptedIdentity = entry?.[1];
+  if (!acceptedIdentity) await acceptAccount();
+
+  // Without an account, the key-value store still accepts writes and `sync` still succeeds.
+  if (!storageModule.getCloudIdentity() || !(await CloudKVStorage.sync())) {
+    throw new Error('The iCloud key-value store is unavailable.');
+  }
+  // The event for a change made while the app was closed can be sent before any listener exists.
+  if (acceptedIdentity && !isCurrentIdentity(acceptedIdentity)) {
+    emitChange('accountChange');
+    throw new Error('The iCloud account has changed, and acceptAccount has not been called.');
+  }
 }
 
 export const cloudStore: CloudStore = {
   kind: 'sync',
+  acceptAccount,
 
   async readEntries() {
     await assertAvailable();
@@ -45,7 +74,7 @@ export const cloudStore: CloudStore = {
       await CloudKVStorage.setItem(key, value);
     } catch (error) {
       // The library rejects an oversized write itself, so iCloud sends no quota event for it.
-      if (isQuotaError(error)) changeListeners.forEach((listener) => listener('quotaExceeded'));
+      if (isQuotaError(error)) emitChange('quotaExceeded');
       throw error;
     }
   },

@@ -14,4 +14,9 @@ export interface CloudStore {
   writeEntry(key: string, value: string): Promise<void>;
   removeEntry(key: string): Promise<void>;
   addChangeListener(listener: (reason: CloudChangeReason) => void): Unsubscribe;
+  /**
+   * Makes the current account the one to sync with. After a change of account, reads and writes
+   * reject and report `accountChange` until this is called. A store without accounts omits it.
+   */
+  acceptAccount?(): Promise<void>;
 }

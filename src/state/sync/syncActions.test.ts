@@ -123,6 +123,35 @@ describe('when the cloud account changes', () => {
     expect(await readCloudDrops()).toEqual({ [TONIGHT]: 4 });
   });
 
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('after the answer %s, accepts the account %i times', async (answer, expectedCallCount) => {
+    const acceptAccount = jest.fn(async () => {});
+    Object.assign(store.services.cloud, { acceptAccount });
+
+    await changeAccount(answer);
+
+    expect(acceptAccount).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('does not accept an unreported account when sync is turned on', async () => {
+    const acceptAccount = jest.fn(async () => {});
+    Object.assign(store.services.cloud, { acceptAccount });
+    await store.actions.setSyncEnabled(false);
+
+    await store.actions.setSyncEnabled(true);
+
+    expect(acceptAccount).not.toHaveBeenCalled();
+  });
+
+  it('asks once when the change is reported twice', async () => {
+    store.services.cloud.emitChange('accountChange');
+    await changeAccount(false);
+
+    expect(store.services.dialog.requests).toHaveLength(1);
+  });
+
   it('does not apply the new account’s delete-all to this device', async () => {
     await logTonight();
     advanceDays(store, 2);

@@ -1,6 +1,7 @@
 import { Synchronizer } from './Synchronizer';
 import type { CloudChangeReason } from '../../services/cloud/types';
 import type { Unsubscribe } from '../../services/unsubscribe';
+import { throwSaveError } from '../errors';
 import type { ActionContext } from '../store/actionContext';
 import type { AppState } from '../store/appState';
 import { reportEffectError, startEffectTask } from '../store/startEffectTask';
@@ -39,17 +40,24 @@ export function createSyncActions(context: ActionContext): SyncActions {
   const { services, state, transact } = context;
   const synchronizer = new Synchronizer(context);
 
-  function setSyncEnabled(isSyncEnabled: boolean): Promise<void> {
-    return transact((transaction) => {
+  async function setSyncEnabled(isSyncEnabled: boolean): Promise<void> {
+    if (isSyncEnabled && state.getState().device.hasCloudAccountChanged) {
+      await services.cloud.acceptAccount?.().catch(throwSaveError);
+    }
+    await transact((transaction) => {
       if (isSyncEnabled) enableSync(transaction);
       else transaction.updateDevice({ isSyncEnabled });
     });
   }
 
   async function pauseAndConfirmAccount(): Promise<void> {
-    if (state.getState().device.hasCloudAccountChanged) return;
-    await transact((transaction) => transaction.updateDevice({ hasCloudAccountChanged: true }));
-    if (!state.getState().device.isSyncEnabled) return;
+    // The system's event and a rejected read can report one change at the same time.
+    const shouldAsk = await transact((transaction) => {
+      const { hasCloudAccountChanged, isSyncEnabled } = transaction.state.device;
+      transaction.updateDevice({ hasCloudAccountChanged: true });
+      return isSyncEnabled && !hasCloudAccountChanged;
+    });
+    if (!shouldAsk) return;
 
     const isConfirmed = await services.dialog.requestConfirmation({
       title: 'Your iCloud account has changed',
