@@ -3,6 +3,9 @@ import { ExtensionStorage } from '@bacons/apple-targets';
 import { createWidgetService } from './createWidgetService';
 import { WIDGET_SNAPSHOT } from '../../../test/widgetSnapshot';
 import { systemClock } from '../clock';
+import { storageModule } from '../storageModule';
+
+jest.mock('../storageModule', () => ({ storageModule: { excludeAppGroupFromBackup: jest.fn() } }));
 
 const STORED_TAP = { drops: 6, source: 'control', loggedAt: 1_812_657_600_000 };
 
@@ -33,6 +36,10 @@ beforeEach(async () => {
 it('stores the snapshot as JSON and reloads the widgets', () => {
   expect(defaults.get('snapshot')).toBe(JSON.stringify(WIDGET_SNAPSHOT));
   expect(reloadWidget).toHaveBeenCalledTimes(1);
+});
+
+it('excludes the App Group from the device backup', () => {
+  expect(storageModule.excludeAppGroupFromBackup).toHaveBeenCalledWith('group.app.tawny');
 });
 
 it.each(['2027-06-10', '2027-06-19'])('lists a tap on %s', async (nightDate) => {

@@ -5,6 +5,7 @@ import { APP_GROUP, SNAPSHOT_KEY, TAP_KEY_PREFIX } from './identifiers';
 import { StoredTapSchema } from './storedTap';
 import type { WidgetService } from './types';
 import { addDays, listDates, type LocalDate, WIDGET_NIGHT_COUNT } from '../../engine';
+import { storageModule } from '../storageModule';
 
 /** `ExtensionStorage` cannot list keys, so the app records the nights that can have a tap. */
 const TAP_INDEX_KEY = 'tapIndex';
@@ -26,6 +27,7 @@ export function createWidgetService(): WidgetService {
     registerHandler: () => {},
 
     async publishSnapshot(snapshot) {
+      storageModule.excludeAppGroupFromBackup(APP_GROUP);
       const unmergedDates = readTapIndex().filter((date) => storage.get(TAP_KEY_PREFIX + date));
       // The night before is included for a tap that the extension is writing at this moment.
       const coveredDates = listDates(addDays(snapshot.firstNightDate, -1), WIDGET_NIGHT_COUNT + 1);
