@@ -77,6 +77,7 @@ export function Screen<Item>({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.fill, { backgroundColor: palette.background }]}
     >
       <FocusedStatusBar isOnLightSurface={topPalette === LIGHT_PALETTE} />

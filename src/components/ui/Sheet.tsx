@@ -42,7 +42,13 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactE
   return (
     <GestureHandlerRootView style={styles.backdrop}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={goBack} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        collapsable={false}
+        onAccessibilityEscape={goBack}
+        style={styles.fill}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -78,6 +84,7 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps): ReactE
           <View style={styles.body}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
