@@ -25,3 +25,7 @@ export function createTimeoutError(): ApiError {
 export function createUnreachableError(): ApiError {
   return new ApiError('unreachable', 'We couldn’t connect. Check your connection and try again.');
 }
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError('unauthorized', 'Please sign in again.');
+}

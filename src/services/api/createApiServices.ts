@@ -1,6 +1,12 @@
 import createClient from 'openapi-fetch';
 
-import { ApiError } from './ApiError';
+import { ApiError, createUnauthorizedError } from './ApiError';
+import {
+  CodeResponseSchema,
+  EmptyResponseSchema,
+  SessionSchema,
+  SubscriptionSchema,
+} from './responseSchemas';
 import type { paths } from './schema';
 import { sendRequest } from './sendRequest';
 import type { AuthService, Subscription, SubscriptionAction, SubscriptionService } from './types';
@@ -17,43 +23,49 @@ interface ApiServices {
 }
 
 function createAuthHeaders(token: string | null): Record<string, string> {
-  return token === null ? {} : { Authorization: `Bearer ${token}` };
+  if (token === null) throw createUnauthorizedError();
+  return { Authorization: `Bearer ${token}` };
 }
 
 export function createApiServices(config: ApiConfig, tokenStore: TokenStore): ApiServices {
   const client = createClient<paths>({ baseUrl: config.apiUrl });
 
-  async function applyAction(
-    action: SubscriptionAction,
-    idempotencyKey: string,
-  ): Promise<Subscription> {
-    const headers = createAuthHeaders(await tokenStore.getToken());
+  async function readAuthHeaders(): Promise<Record<string, string>> {
+    return createAuthHeaders(await tokenStore.getToken());
+  }
+
+  function applyAction(action: SubscriptionAction, idempotencyKey: string): Promise<Subscription> {
     const params = { path: { action }, header: { 'Idempotency-Key': idempotencyKey } };
-    return sendRequest((signal) =>
-      client.POST('/subscription/{action}', { params, headers, signal }),
+    return sendRequest(SubscriptionSchema, async (signal) =>
+      client.POST('/subscription/{action}', { params, headers: await readAuthHeaders(), signal }),
     );
   }
 
   const auth: AuthService = {
     requestCode: (email) =>
-      sendRequest((signal) => client.POST('/auth/request-code', { body: { email }, signal })),
+      sendRequest(CodeResponseSchema, (signal) =>
+        client.POST('/auth/request-code', { body: { email }, signal }),
+      ),
     verifyCode: (email, code) =>
-      sendRequest((signal) => client.POST('/auth/verify', { body: { email, code }, signal })),
-    async signOut(token) {
-      const headers = createAuthHeaders(token);
-      await sendRequest((signal) => client.POST('/auth/signout', { headers, signal }));
-    },
-    async deleteAccount() {
-      const headers = createAuthHeaders(await tokenStore.getToken());
-      await sendRequest((signal) => client.DELETE('/account', { headers, signal }));
-    },
+      sendRequest(SessionSchema, (signal) =>
+        client.POST('/auth/verify', { body: { email, code }, signal }),
+      ),
+    signOut: (token) =>
+      sendRequest(EmptyResponseSchema, (signal) =>
+        client.POST('/auth/signout', { headers: createAuthHeaders(token), signal }),
+      ),
+    deleteAccount: () =>
+      sendRequest(EmptyResponseSchema, async (signal) =>
+        client.DELETE('/account', { headers: await readAuthHeaders(), signal }),
+      ),
   };
 
   const subscription: SubscriptionService = {
     async getSubscription() {
-      const headers = createAuthHeaders(await tokenStore.getToken());
       try {
-        return await sendRequest((signal) => client.GET('/subscription', { headers, signal }));
+        return await sendRequest(SubscriptionSchema, async (signal) =>
+          client.GET('/subscription', { headers: await readAuthHeaders(), signal }),
+        );
       } catch (error) {
         if (error instanceof ApiError && error.code === 'subscription_not_found') return null;
         throw error;

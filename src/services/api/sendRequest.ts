@@ -1,38 +1,47 @@
-import { ApiError } from './ApiError';
+import * as v from 'valibot';
+
+import {
+  ApiError,
+  createTimeoutError,
+  createUnauthorizedError,
+  createUnreachableError,
+} from './ApiError';
 import type { components } from './schema';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
 interface RequestResult<Data> {
   data?: Data;
-  /** A proxy can answer in place of the server, with any body. */
   error?: Partial<components['schemas']['ErrorResponse']>;
   response: Response;
 }
 
-function createUnreachableError(): ApiError {
-  return new ApiError('unreachable', 'We couldn’t connect. Check your connection and try again.');
-}
-
-/** Runs `request` with a timeout. Resolves to the response body, or rejects with an `ApiError`. */
+/**
+ * Runs `request` with a timeout. Resolves to the response body, or rejects with an `ApiError`.
+ * A proxy or a captive portal can answer with any status and body, which counts as unreachable.
+ */
 export async function sendRequest<Data>(
-  request: (signal: AbortSignal) => Promise<RequestResult<Data>>,
+  schema: v.GenericSchema<Data>,
+  request: (signal: AbortSignal) => Promise<RequestResult<NoInfer<Data>>>,
 ): Promise<Data> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   let result: RequestResult<Data>;
   try {
     result = await request(controller.signal);
-  } catch {
-    throw controller.signal.aborted
-      ? new ApiError('timeout', 'That took too long. Try again.')
-      : createUnreachableError();
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    // Expo's `fetch` does not name its abort error `AbortError`.
+    throw controller.signal.aborted ? createTimeoutError() : createUnreachableError();
   } finally {
     clearTimeout(timer);
   }
 
-  if (result.response.ok) return result.data as Data;
+  const body = v.safeParse(schema, result.data);
+  if (result.response.ok && body.success) return body.output;
   const serverError = result.error?.error;
-  if (!serverError?.code) throw createUnreachableError();
-  throw new ApiError(serverError.code, serverError.message, serverError.retryAfterSeconds);
+  if (typeof serverError?.message === 'string') {
+    throw new ApiError(serverError.code, serverError.message, serverError.retryAfterSeconds);
+  }
+  throw result.response.status === 401 ? createUnauthorizedError() : createUnreachableError();
 }
