@@ -1,5 +1,5 @@
 export * from './account/accountSelectors';
-export { hasErrorCode } from './account/RequestError';
+export { hasErrorCode, isNetworkError } from './account/RequestError';
 export { type CodeRequest, parseSignInCode, SIGN_IN_CODE_LENGTH } from './account/signInActions';
 export type { BackfillInput, BackfillResult, LogTap } from './actions/nights';
 export type { PlanInput } from './actions/plans';

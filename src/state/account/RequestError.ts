@@ -21,3 +21,8 @@ export function throwRequestError(error: unknown): never {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is RequestError {
   return error instanceof RequestError && codes.includes(error.code);
 }
+
+/** Whether the request got no response. */
+export function isNetworkError(error: unknown): boolean {
+  return hasErrorCode(error, 'timeout', 'unreachable');
+}

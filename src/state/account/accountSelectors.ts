@@ -58,19 +58,22 @@ export function selectRunningAction({ account }: AppState): SubscriptionAction |
   return account.runningAction;
 }
 
-export function selectRecoveredAction({ account }: AppState): SubscriptionAction | null {
-  return account.recoveredAction;
+/** An action that got no response, and that a later refresh showed to be applied. */
+export function selectRecoveredAction(state: AppState): SubscriptionAction | null {
+  return selectPendingActions(state).find(({ isApplied }) => isApplied)?.action ?? null;
 }
 
 export function selectCanChangeSubscription({ account, device }: AppState): boolean {
   return device.signedIn && account.connection === 'online' && account.runningAction === null;
 }
 
-/** The actions that got no response. Sending one again applies it at most once. */
+/** The actions with an unknown outcome. Sending one again applies it at most once. */
 export const selectUnconfirmedActions = createSelector(
   [selectPendingActions, selectRunningAction],
   (pendingActions, runningAction): SubscriptionAction[] =>
-    pendingActions.map(({ action }) => action).filter((action) => action !== runningAction),
+    pendingActions
+      .filter(({ action, isApplied }) => !isApplied && action !== runningAction)
+      .map(({ action }) => action),
 );
 
 /** The cached subscription. A date that has passed rolls forward, as it does on the server. */
@@ -106,4 +109,11 @@ export function selectReorderDate(state: AppState): LocalDate | null {
   if (reorderedAt === null || reorderedAt < selectActiveBottle(state).startedAt) return null;
   const date = getNightDate(new Date(reorderedAt));
   return countDaysBetween(date, state.nightDate) <= REORDER_DISPLAY_DAYS ? date : null;
+}
+
+/** The action that corrects the next delivery's match status. */
+export function selectSuggestedAction(state: AppState): SubscriptionAction | null {
+  const status = selectDeliverySchedule(state)?.next.match?.status;
+  if (status === 'tooEarly') return 'skip';
+  return status === 'tooLate' && selectReorderDate(state) === null ? 'reorder' : null;
 }

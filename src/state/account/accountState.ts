@@ -9,13 +9,10 @@ export interface AccountState {
   sessionNumber: number;
   connection: Connection;
   runningAction: SubscriptionAction | null;
-  /** An action that got no response, and that a later refresh showed to be applied. */
-  recoveredAction: SubscriptionAction | null;
 }
 
 export const INITIAL_ACCOUNT_STATE: AccountState = {
   sessionNumber: 0,
   connection: 'connecting',
   runningAction: null,
-  recoveredAction: null,
 };

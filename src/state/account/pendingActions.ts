@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../../engine';
+import { countDaysBetween, type LocalDate, toLocalDate } from '../../engine';
 import type { Subscription } from '../../services/api/types';
 import type { IdGenerator } from '../../services/idGenerator';
 import type { SubscriptionAction } from '../records/deviceState';
@@ -16,7 +16,7 @@ const RESULT_STATUSES: Partial<Record<SubscriptionAction, Subscription['status']
   cancel: 'cancelled',
 };
 
-/** The actions that were sent and whose outcome is unknown. */
+/** The recent actions that got no response. */
 export const selectPendingActions = createSelector(
   [(state) => state.device.pendingSubscriptionActions, selectNightDate],
   (pendingActions, nightDate) =>
@@ -37,14 +37,15 @@ export function addPendingAction(
   action: SubscriptionAction,
   idGenerator: IdGenerator,
 ): string {
-  const idempotencyKey =
-    selectPendingActions(transaction.state).find((pending) => pending.action === action)
-      ?.idempotencyKey ?? idGenerator.createId();
-  removePendingAction(transaction, action);
+  const unconfirmedActions = selectPendingActions(transaction.state).filter(
+    ({ isApplied }) => !isApplied,
+  );
+  const previous = unconfirmedActions.find((pending) => pending.action === action);
+  const idempotencyKey = previous?.idempotencyKey ?? idGenerator.createId();
   transaction.updateDevice({
     pendingSubscriptionActions: [
-      ...selectPendingActions(transaction.state),
-      { action, idempotencyKey, date: transaction.state.nightDate },
+      ...unconfirmedActions.filter((pending) => pending !== previous),
+      { action, idempotencyKey, date: transaction.state.nightDate, isApplied: false },
     ],
   });
   return idempotencyKey;
@@ -59,34 +60,38 @@ export function isSameSchedule(left: Subscription | null, right: Subscription | 
 }
 
 function isSkipped(previous: Subscription | null, next: Subscription, today: LocalDate): boolean {
-  // A date that has been reached moves forward without a skip.
-  if (!previous?.nextDelivery || previous.nextDelivery <= today) return false;
+  // A date that has passed moves forward without a skip.
+  if (!previous?.nextDelivery || previous.nextDelivery < today) return false;
   return next.nextDelivery !== null && next.nextDelivery > previous.nextDelivery;
 }
 
 /**
  * Caches `subscription`. A changed schedule settles every pending action except a reorder, which
- * leaves no trace in it. Returns the pending action that explains the change.
+ * leaves no trace in it. The action that explains the change is marked as applied.
  */
 export function cacheSubscription(
   transaction: Transaction,
   subscription: Subscription | null,
-): SubscriptionAction | null {
-  const { device, nightDate } = transaction.state;
+): void {
+  const { device } = transaction.state;
   const pendingActions = selectPendingActions(transaction.state);
   transaction.updateDevice({
     deliveryCache: subscription && { ...subscription, fetchedAt: transaction.now },
   });
-  if (isSameSchedule(device.deliveryCache, subscription)) return null;
+  if (isSameSchedule(device.deliveryCache, subscription)) return;
 
-  transaction.updateDevice({
-    pendingSubscriptionActions: pendingActions.filter(({ action }) => action === 'reorder'),
-  });
-  if (!subscription) return null;
-  const appliedAction = pendingActions.find(
+  // The server changes date at midnight, not at the end of the night.
+  const today = toLocalDate(new Date(transaction.now));
+  const appliedActions = pendingActions.filter(
     ({ action }) =>
+      subscription &&
       RESULT_STATUSES[action] === subscription.status &&
-      (action !== 'skip' || isSkipped(device.deliveryCache, subscription, nightDate)),
+      (action !== 'skip' || isSkipped(device.deliveryCache, subscription, today)),
   );
-  return appliedAction?.action ?? null;
+  transaction.updateDevice({
+    pendingSubscriptionActions: [
+      ...pendingActions.filter(({ action }) => action === 'reorder'),
+      ...appliedActions.map((pending) => ({ ...pending, isApplied: true })),
+    ],
+  });
 }

@@ -6,7 +6,7 @@ import {
   isSameSchedule,
   removePendingAction,
 } from './pendingActions';
-import { hasErrorCode, RequestError } from './RequestError';
+import { hasErrorCode, isNetworkError, RequestError } from './RequestError';
 import { createSessionScope, type SessionScope } from './session';
 import type { Subscription } from '../../services/api/types';
 import { assertInput } from '../inputRules';
@@ -19,11 +19,12 @@ export interface SubscriptionActions {
   refreshSubscription(): Promise<void>;
   /** `expected` is the subscription that the user confirmed `action` for. */
   changeSubscription(action: SubscriptionAction, expected: Subscription): Promise<Subscription>;
-  dismissRecoveredAction(): void;
+  /** Records that the user knows `action` was applied. */
+  acknowledgeRecoveredAction(action: SubscriptionAction): Promise<void>;
 }
 
 function getFailedConnection(error: unknown): Connection {
-  return hasErrorCode(error, 'timeout', 'unreachable') ? 'offline' : 'failed';
+  return isNetworkError(error) ? 'offline' : 'failed';
 }
 
 /** Whether `error` proves that the server did not apply the action. */
@@ -46,10 +47,8 @@ export function createSubscriptionActions(context: ActionContext): SubscriptionA
     try {
       const subscription = await session.awaitResponse(services.subscription.getSubscription());
       if (requestNumber !== latestRequestNumber) return;
-      const recoveredAction = await session.transact((transaction) =>
-        cacheSubscription(transaction, subscription),
-      );
-      session.updateAccount({ connection: 'online', ...(recoveredAction && { recoveredAction }) });
+      await session.transact((transaction) => cacheSubscription(transaction, subscription));
+      session.updateAccount({ connection: 'online' });
     } catch (error) {
       reportEffectError(error);
       if (requestNumber !== latestRequestNumber) return;
@@ -100,7 +99,7 @@ export function createSubscriptionActions(context: ActionContext): SubscriptionA
       );
       const session = createSessionScope(context);
       latestRequestNumber++;
-      session.updateAccount({ runningAction: action, recoveredAction: null });
+      session.updateAccount({ runningAction: action });
       try {
         return await sendAction(session, action).finally(() =>
           session.updateAccount({ runningAction: null }),
@@ -112,7 +111,7 @@ export function createSubscriptionActions(context: ActionContext): SubscriptionA
       }
     },
 
-    dismissRecoveredAction: () =>
-      createSessionScope(context).updateAccount({ recoveredAction: null }),
+    acknowledgeRecoveredAction: (action) =>
+      context.transact((transaction) => removePendingAction(transaction, action)),
   };
 }

@@ -49,12 +49,14 @@ export const DeviceStateSchema = v.object({
   accountUserId: v.nullable(v.string()),
   accountEmail: v.nullable(v.string()),
   deliveryCache: v.nullable(DeliveryCacheSchema),
-  /** Actions last sent on `date`, with an unknown outcome. A retry sends the same key. */
+  /** Actions, last sent on `date`, that got no response. A retry sends the same key. */
   pendingSubscriptionActions: v.array(
     v.object({
       action: v.picklist(SUBSCRIPTION_ACTIONS),
       idempotencyKey: v.string(),
       date: LocalDateSchema,
+      /** A refresh showed that the action was applied, and the user has not been told yet. */
+      isApplied: v.boolean(),
     }),
   ),
   /** When an extra bottle was last ordered. The server's subscription does not show it. */
