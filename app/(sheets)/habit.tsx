@@ -1,0 +1,1 @@
+export { HabitSheet as default } from '../../src/features/habits/HabitSheet';

@@ -1,0 +1,1 @@
+export { HabitsScreen as default } from '../src/features/habits/HabitsScreen';
