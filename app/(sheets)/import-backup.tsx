@@ -1,0 +1,1 @@
+export { ImportBackupSheet as default } from '../../src/features/settings/ImportBackupSheet';
