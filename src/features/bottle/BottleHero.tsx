@@ -26,13 +26,16 @@ function describeEstimate({
   runOutDate,
 }: BottleSummary): [title: string, detail: string] {
   if (status === 'empty') return ['Bottle empty', 'You can still log your nights'];
-  if (usageRate === null) return ['Not enough data', 'Log three nights to see when it runs out'];
+  if (usageRate === null) return ['Not enough data', 'Log three nights for a forecast'];
   if (daysToEmpty === null || runOutDate === null)
     return ['No run-out date', 'You’ve used no drops lately'];
   if (daysToEmpty === 0) return ['Nearly empty', 'Less than a usual night left'];
   if (daysToEmpty > MAX_DISPLAYED_DAYS) return ['Over two years left', 'At your recent pace'];
-  const dateText = formatDate(runOutDate, daysToEmpty > MAX_EXACT_DATE_DAYS ? 'month' : 'dayMonth');
-  return [`${formatCount(daysToEmpty, 'day')} left`, `Runs out around ${dateText}`];
+  const dateText =
+    daysToEmpty > MAX_EXACT_DATE_DAYS
+      ? `in ${formatDate(runOutDate, 'month')}`
+      : `around ${formatDate(runOutDate, 'dayMonth')}`;
+  return [`${formatCount(daysToEmpty, 'day')} left`, `Runs out ${dateText}`];
 }
 
 export function BottleHero(): ReactElement {

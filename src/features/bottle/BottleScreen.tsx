@@ -42,7 +42,7 @@ export function BottleScreen(): ReactElement {
         <Notice
           icon="water-outline"
           tone="warning"
-          title="That’s the last drop, by your log"
+          title="That was the last drop"
           message="Start a new bottle, or adjust the count if there’s some left."
         />
       )}

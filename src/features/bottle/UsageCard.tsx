@@ -44,7 +44,7 @@ export function UsageCard(): ReactElement {
           usageRate === null ? 'Needs three logged nights in two weeks' : 'From the last two weeks'
         }
       />
-      <Row style={styles.statistics}>
+      <Row shouldWrap style={styles.statistics}>
         <Statistic value={usageRate?.toFixed(1)} label="drops a night" />
         <Statistic
           value={fullBottleDays?.toString()}
@@ -57,5 +57,5 @@ export function UsageCard(): ReactElement {
 
 const styles = StyleSheet.create({
   statistics: { alignItems: 'stretch' },
-  statistic: { flex: 1, padding: SPACING.md, borderRadius: RADII.tile },
+  statistic: { flexGrow: 1, minWidth: '45%', padding: SPACING.md, borderRadius: RADII.tile },
 });

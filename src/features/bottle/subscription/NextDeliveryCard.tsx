@@ -79,13 +79,7 @@ export function NextDeliveryCard({ subscription, schedule }: NextDeliveryCardPro
           onPress={() => changeSubscription(action)}
         />
       )}
-      {isSkipTooLate && (
-        <TextButton
-          label="Change the timing instead"
-          isDisabled={!canChange}
-          onPress={openWebAccount}
-        />
-      )}
+      {isSkipTooLate && <TextButton label="Change the timing instead" onPress={openWebAccount} />}
     </Card>
   );
 }

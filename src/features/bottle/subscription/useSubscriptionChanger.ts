@@ -2,6 +2,7 @@ import { ACTION_TEXTS, createConfirmationRequest } from './actionText';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useServices } from '../../../services/ServicesContext';
 import {
+  isNetworkError,
   selectDeliverySchedule,
   selectNightDate,
   selectRecoveredAction,
@@ -35,7 +36,13 @@ export function useSubscriptionChanger(
         };
       }
       if (!(await dialog.requestConfirmation(createConfirmationRequest(action, context)))) return;
-      await changeSubscription(action, subscription);
+      try {
+        await changeSubscription(action, subscription);
+      } catch (error) {
+        if (!isNetworkError(error)) throw error;
+        // The action may have been applied. `SubscriptionNotices` says whether to try again.
+        return { message: 'We didn’t hear back from the shop' };
+      }
       haptics.signalSuccess();
       return { message: ACTION_TEXTS[action].result };
     });

@@ -1,0 +1,1 @@
+export { AdjustRemainingSheet as default } from '../../src/features/bottle/AdjustRemainingSheet';

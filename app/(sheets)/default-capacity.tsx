@@ -1,0 +1,1 @@
+export { DefaultCapacitySheet as default } from '../../src/features/bottle/DefaultCapacitySheet';

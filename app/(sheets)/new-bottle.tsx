@@ -1,0 +1,1 @@
+export { NewBottleSheet as default } from '../../src/features/bottle/NewBottleSheet';
