@@ -1,0 +1,2 @@
+export { LevelChart } from './LevelChart';
+export { CHART_SCREEN_OPTIONS } from './ScrubArea';
