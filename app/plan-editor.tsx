@@ -1,0 +1,1 @@
+export { PlanEditorScreen as default } from '../src/features/plan/PlanEditorScreen';
