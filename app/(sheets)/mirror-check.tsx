@@ -1,0 +1,1 @@
+export { MirrorCheckSheet as default } from '../../src/features/glow/MirrorCheckSheet';

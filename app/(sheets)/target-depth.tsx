@@ -1,0 +1,1 @@
+export { TargetDepthSheet as default } from '../../src/features/glow/TargetDepthSheet';

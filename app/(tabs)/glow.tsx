@@ -1,0 +1,1 @@
+export { GlowScreen as default } from '../../src/features/glow/GlowScreen';
