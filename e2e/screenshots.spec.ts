@@ -22,6 +22,7 @@ for (const { name, openScene } of listScenes()) {
     await setDisplay(PHONES.small, 'light');
     await applyFontScale(page, 2);
     await setDisplay(PHONES.small, 'light', { isFullLength: true });
+    await applyFontScale(page, 2);
     await page.screenshot({ path: `screenshots/${name}.large-text.png`, scale: 'css' });
   });
 }

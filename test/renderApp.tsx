@@ -1,6 +1,6 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createTestServices } from './createTestServices';
 import { createOnboardedStore, type TestStore } from './createTestStore';
@@ -47,6 +47,10 @@ export async function advanceTimers(milliseconds: number) {
 export async function pressControl(name: string | RegExp, role: Role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTimers(0);
+}
+
+export function pressTab(name: string) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 /** Chooses `value` in the open date or time picker. */

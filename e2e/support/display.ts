@@ -24,9 +24,13 @@ function measureScrollOverflow(page: Page) {
   });
 }
 
+export function waitForLayout(page: Page) {
+  return page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 async function resizePage(page: Page, width: number, height: number) {
   await page.setViewportSize({ width, height });
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
 }
 
 /** Returns a function that sets the page's size, safe-area insets and colour scheme. */

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { LIGHT_PALETTE } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
+
+/** Below this window width per unit of font scale, the text needs the icon's room. */
+const MIN_ICON_LAYOUT_WIDTH = 240;
 
 interface RowLabelProps {
   title: string;
@@ -41,9 +44,11 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIconRoom = width / fontScale >= MIN_ICON_LAYOUT_WIDTH;
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={isDestructive ? 'error' : 'accent'} />}
+      {icon && hasIconRoom && <IconTile name={icon} tone={isDestructive ? 'error' : 'accent'} />}
       <RowFill>
         <Text variant="bodyStrong" tone={isDestructive ? 'error' : 'text'}>
           {title}

@@ -34,7 +34,7 @@ export function Notice({
         <Text variant="caption">{message}</Text>
         {action && (
           <Row style={styles.action}>
-            <TextButton {...action} />
+            <TextButton {...action} align="left" />
           </Row>
         )}
       </RowFill>

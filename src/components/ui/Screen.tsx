@@ -56,6 +56,7 @@ export function Screen<Item>({
   const scrollProps = {
     onScroll: handleScroll,
     keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
     contentContainerStyle: { paddingBottom: bottomInset + (footer ? SPACING.md : TOAST_CLEARANCE) },
   } as const;
   const content = (

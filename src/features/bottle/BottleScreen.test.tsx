@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedStore, logNights } from '../../../test/createTestStore';
-import { pressControl, renderApp, renderOnboardedApp } from '../../../test/renderApp';
+import { pressControl, pressTab, renderApp, renderOnboardedApp } from '../../../test/renderApp';
 import { selectNightLogs } from '../../state';
 
 async function renderBottle(dropCounts: (number | null)[] = [], capacityDrops = 600) {
@@ -11,7 +11,7 @@ async function renderBottle(dropCounts: (number | null)[] = [], capacityDrops = 
 }
 
 function openBottleTab() {
-  return pressControl('Bottle', 'tab');
+  return pressTab('Bottle');
 }
 
 describe('remaining drops', () => {
@@ -78,7 +78,7 @@ describe('New bottle', () => {
     await openBottleTab();
     await pressControl('New bottle');
     await pressControl('Start this bottle');
-    await pressControl('Tonight', 'tab');
+    await pressTab('Tonight');
     await pressControl('Back-fill');
     await pressControl('Save Wednesday night');
     await openBottleTab();

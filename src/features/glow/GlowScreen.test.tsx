@@ -105,7 +105,7 @@ test.each([
 
 test.each([
   [/^History/, '/history'],
-  [/^Workouts/, '/health'],
+  [/^Apple Health/, '/health'],
 ])('links %s to %s', async (name, expectedPath) => {
   await renderOnboardedApp({}, '/glow');
   await pressControl(name);

@@ -6,13 +6,15 @@ import { Gauge } from './Gauge';
 import { HabitImpactCard } from './HabitImpactCard';
 import { ProjectionCard } from './ProjectionCard';
 import { ResponseNotice } from './ResponseNotice';
+import { HealthRow } from '../../components/HealthRow';
 import { Button, ListGroup, ListRow, Screen, TabHeader } from '../../components/ui';
 import { RADII } from '../../constants/layout';
 import { formatDepth } from '../../format';
-import { selectTargetDepth, useAppState } from '../../state';
+import { selectHealthStatus, selectTargetDepth, useAppState } from '../../state';
 
 export function GlowScreen(): ReactElement {
   const targetDepth = useAppState(selectTargetDepth);
+  const healthStatus = useAppState(selectHealthStatus);
   return (
     <Screen isTab header={<TabHeader overline="Your colour" title="Glow" />}>
       <Gauge />
@@ -39,12 +41,7 @@ export function GlowScreen(): ReactElement {
           subtitle="Every night, month by month"
           onPress={() => router.navigate('/history')}
         />
-        <ListRow
-          icon="heart-outline"
-          title="Workouts"
-          subtitle="Swims and gym from your phone"
-          onPress={() => router.navigate('/health')}
-        />
+        <HealthRow status={healthStatus} />
       </ListGroup>
     </Screen>
   );

@@ -15,7 +15,7 @@ const SUBTITLES: Record<Exclude<SyncStatus, 'on'>, string> = {
 
 const FAILURE_MESSAGES = {
   sync: {
-    unavailable: 'iCloud didn’t answer. Check that this phone is signed in.',
+    unavailable: 'iCloud didn’t answer. Check that this phone is signed in, with iCloud Drive on.',
     full: 'This app’s space in iCloud is full.',
   },
   backup: {

@@ -11,7 +11,7 @@ interface PrivacySection {
 const IOS_TEXT = {
   healthStore: 'Apple Health',
   cloud:
-    'While sync is on, your log is copied to your own iCloud, so that your other devices have it. Apple holds that copy, and we can’t see it. The widgets keep your last week of drops, which your phone’s own backup can include.',
+    'While sync is on, your log is copied to your own iCloud, so that your other devices have it. Apple holds that copy, and we can’t see it. The widgets keep your last week of drops, and Tawny asks your phone to leave them out of its own backup.',
   reminders: 'Reminders are scheduled on your phone, with no push service.',
   cloudDeletion: 'If iCloud can’t be reached, that copy goes the next time it can.',
 };

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, usePalette } from '../../components/ui';
 import { RADII, SPACING } from '../../constants/layout';
@@ -14,6 +14,12 @@ const TABS = [
   { name: 'bottle', label: 'Bottle', icon: 'water' },
   { name: 'learn', label: 'Learn', icon: 'book' },
 ] as const;
+
+// iOS has no trait for a tab: VoiceOver expects buttons inside a tab bar.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
 
 export function TabsLayout(): ReactElement {
   const isOnboarded = useAppState(selectIsOnboarded);
@@ -36,7 +42,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const paddingBottom = Math.max(insets.bottom, SPACING.sm);
   return (
     <View
-      role="tablist"
+      accessibilityRole={ROLES.bar}
       style={[styles.bar, { paddingBottom, backgroundColor: card, borderColor: border }]}
     >
       {TABS.map(({ name, label, icon }) => {
@@ -45,7 +51,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={ROLES.tab}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -9,6 +9,7 @@ import { SPACING } from '../../constants/layout';
 import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import type { LocalDate } from '../../engine';
 import { formatCount, formatDate } from '../../format';
+import { useNightRoute } from '../../hooks/useNightRoute';
 import { selectLog, useAppState } from '../../state';
 
 const DROP_WIDTH = 31;
@@ -22,6 +23,7 @@ interface NightButtonProps {
 export function NightButton({ nightDate, isTonight }: NightButtonProps): ReactElement {
   const palette = usePalette();
   const drops = useAppState((state) => selectLog(state, nightDate)?.drops ?? null);
+  const route = useNightRoute(nightDate);
   const isLogged = drops !== null;
   const isMissed = !isLogged && !isTonight;
   const fillScale = useEasedValue(Number(isLogged), Number(isLogged));
@@ -31,9 +33,7 @@ export function NightButton({ nightDate, isTonight }: NightButtonProps): ReactEl
   return (
     <Touchable
       aria-label={`${name}, ${isLogged ? formatCount(drops, 'drop') : 'not logged'}`}
-      onPress={() =>
-        router.navigate(isMissed ? `/backfill?nightDate=${nightDate}` : `/night/${nightDate}`)
-      }
+      onPress={() => route && router.navigate(route)}
       style={styles.night}
     >
       <View>
