@@ -105,6 +105,17 @@ describe('after a missed night', () => {
     });
   });
 
+  it('returns to the rebuilt nights on the Undo of a change of plan', async () => {
+    await store.actions.dismissRebuildNotice();
+    const expected = getPlan();
+    const undo = await store.actions.savePlan({ eventDate: '2027-07-20', targetDepth: 4 });
+    await runEffects();
+
+    await undo!();
+
+    expect(getPlan()).toEqual(expected);
+  });
+
   it('hides the notice once it is dismissed', async () => {
     await store.actions.dismissRebuildNotice();
 

@@ -58,7 +58,10 @@ export function createPlanActions(context: ActionContext): PlanActions {
           status: 'active',
           createdAt,
         });
-        transaction.updateDevice({ planRebuild: null });
+        // The previous plan's rebuild is kept for Undo, unless its key also matches the new plan.
+        if (selectPlanRebuild(transaction.state)?.planKey === state.device.planRebuild?.planKey) {
+          transaction.updateDevice({ planRebuild: null });
+        }
       }),
 
     cancelPlan: () => transactWithUndo((transaction) => closePlan(transaction, 'cancelled')),

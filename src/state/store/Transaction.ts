@@ -15,6 +15,20 @@ export interface RecordChange {
 
 type Fields<T> = Omit<T, keyof Revision>;
 
+/** Undo ignores revision times, and prep ticks, which outlive their log in `prepDraft`. */
+const UNDO_IGNORED_FIELDS = ['updatedAt', 'restoredAt', 'prep'];
+
+/** Returns the fields of `record` that have another value in `other`. */
+function pickDifferentFields(record: Revision, other: Revision): Record<string, unknown> {
+  const otherValues = new Map(Object.entries(other));
+  return Object.fromEntries(
+    Object.entries(record).filter(
+      ([field, value]) =>
+        !UNDO_IGNORED_FIELDS.includes(field) && !isDeepEqual(value, otherValues.get(field)),
+    ),
+  );
+}
+
 /**
  * A draft of the next state. It stamps `updatedAt`, and validates what it is given, so that it
  * never produces data that the next launch would refuse to read.
@@ -69,19 +83,24 @@ export class Transaction {
     this.storeRevision(collection, previous, { ...previous, updatedAt: deletedAt, deletedAt });
   }
 
-  /** Reverts the fields that `change` set, and keeps later edits to other fields. */
+  /**
+   * Reverts the fields that `change` set, and keeps later edits to other fields. It changes nothing
+   * if a later edit, on any device, set one of the same fields.
+   */
   revertChange({ collection, previous, next }: RecordChange): void {
     const key = collection.getKey(next);
-    if (!previous || !isLive(previous)) return this.deleteRecord(collection, key);
-
     const current = this.findRevision(collection, key);
     // A later deletion or re-creation stands.
     if (!current || isLive(current) !== isLive(next)) return;
-    const nextValues = new Map(Object.entries(next));
-    const revertedEntries = Object.entries(previous).filter(
-      ([field, value]) => field !== 'updatedAt' && !isDeepEqual(value, nextValues.get(field)),
-    );
-    this.putRecord(collection, { ...current, ...Object.fromEntries(revertedEntries) });
+
+    const laterFields = Object.keys(pickDifferentFields(current, next));
+    if (!previous || !isLive(previous)) {
+      if (laterFields.length === 0) this.deleteRecord(collection, key);
+      return;
+    }
+    const revertedFields = pickDifferentFields(previous, next);
+    if (laterFields.some((field) => field in revertedFields)) return;
+    this.putRecord(collection, { ...current, ...revertedFields });
   }
 
   requireProfile(): Profile {

@@ -67,9 +67,12 @@ export function createActionContext(services: Services): ActionContext {
     });
   }
 
-  function createUndo({ recordChanges }: Transaction): Undo {
+  function createUndo({ recordChanges, state: editedState }: Transaction): Undo {
+    const { resetAt } = editedState.records;
     return () =>
       transact((transaction) => {
+        // After a delete-all, a record with the same key is not the one that was edited.
+        if (transaction.state.records.resetAt > resetAt) return;
         for (const change of [...recordChanges].reverse()) transaction.revertChange(change);
       });
   }
