@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { addDays, countDaysBetween } from './dates';
 import type { LocalDate, LoggedNight } from './types';
 
@@ -57,11 +58,12 @@ export function computeBottleBalance(
   );
 }
 
+/** The balance, limited to what the bottle can hold. */
 export function computeRemainingDrops(
   bottle: ActiveBottle,
   nightLogs: readonly TimestampedNight[],
 ): number {
-  return Math.max(0, computeBottleBalance(bottle, nightLogs));
+  return clamp(computeBottleBalance(bottle, nightLogs), 0, bottle.capacityDrops);
 }
 
 function measureUsage(nightLogs: readonly LoggedNight[], nightDate: LocalDate): Usage | null {

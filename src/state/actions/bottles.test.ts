@@ -90,6 +90,24 @@ describe('adjustRemaining', () => {
     expect(getRemainingDrops(store)).toBe(40);
   });
 
+  it('is an offset, so a later back-fill draws on the adjusted amount', async () => {
+    await logNights(store, [null]);
+    await store.actions.adjustRemaining(300);
+
+    await store.actions.backfillNight({ nightDate: TONIGHT, drops: 6, habitTypes: [] });
+
+    expect(getRemainingDrops(store)).toBe(294);
+  });
+
+  it('shows no more than the capacity after an earlier log is deleted', async () => {
+    await store.actions.logNight(TONIGHT, 6);
+    await store.actions.adjustRemaining(600);
+
+    await store.actions.deleteNight(TONIGHT);
+
+    expect(getRemainingDrops(store)).toBe(600);
+  });
+
   it.each([-1, 601, 1.5])('refuses %d', async (remainingDrops) => {
     await expect(store.actions.adjustRemaining(remainingDrops)).rejects.toThrow('0 to 600');
   });

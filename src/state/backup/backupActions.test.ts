@@ -76,6 +76,41 @@ describe('importBackup', () => {
     expect(getRecords(source)).toEqual(expected);
   });
 
+  describe('onto a phone that was onboarded later', () => {
+    let store: TestStore;
+
+    beforeEach(async () => {
+      store = await createOnboardedStore({ targetDepth: 1 }, createPeerServices(source));
+      await logNights(store, [4]);
+    });
+
+    it('takes the backup’s settings if none was changed on the phone', async () => {
+      await importText(store, backupText);
+
+      expect(store.select(selectProfile)).toEqual(source.select(selectProfile));
+    });
+
+    it('keeps settings that were changed after those of the backup', async () => {
+      await store.actions.setReminderTime('22:30');
+
+      await importText(store, backupText);
+
+      expect(store.select(selectProfile)).toMatchObject({
+        startDate: TONIGHT,
+        targetDepth: 1,
+        reminderTime: '22:30',
+      });
+    });
+
+    it('keeps a bottle that was adjusted on the phone', async () => {
+      await store.actions.adjustRemaining(250);
+
+      await importText(store, backupText);
+
+      expect(getRemainingDrops(store)).toBe(250);
+    });
+  });
+
   it('restores a backup made before a delete-all, on every device', async () => {
     const peer = await createPeerStore(source);
     await source.actions.deleteAllData();

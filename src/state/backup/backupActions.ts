@@ -4,10 +4,11 @@ import type { LocalDate } from '../../engine';
 import { UserError } from '../errors';
 import { assertInput } from '../inputRules';
 import { markRestored, mergeRecords } from '../records/merge';
-import { isLive, type SyncedRecords } from '../records/schemas';
+import { isLive, type Profile, type SyncedRecords } from '../records/schemas';
 import { selectNightLogs } from '../selectors/history';
 import { shareFile } from '../shareFile';
 import type { ActionContext } from '../store/actionContext';
+import type { Transaction } from '../store/Transaction';
 
 const MAX_BACKUP_MEGABYTES = 20;
 
@@ -51,6 +52,14 @@ function createPreview(records: SyncedRecords): BackupPreview {
   };
 }
 
+/** The profile of an earlier onboarding wins a merge, even over settings that were changed later. */
+function restoreLaterSettings(transaction: Transaction, localProfile: Profile): void {
+  const { targetDepth, capacityDefault, reminderTime, createdAt, updatedAt } = localProfile;
+  if (updatedAt > createdAt && updatedAt > transaction.requireProfile().updatedAt) {
+    transaction.updateProfile({ targetDepth, capacityDefault, reminderTime });
+  }
+}
+
 function throwOpenError(cause: unknown): never {
   throw new UserError('That file couldn’t be opened. Please try again.', { cause });
 }
@@ -90,6 +99,7 @@ export function createBackupActions({ services, state, transact }: ActionContext
         const { records } = transaction.state;
         const importedRecords = markRestored(backup.records, records.resetAt);
         transaction.replaceData({ records: mergeRecords(records, importedRecords) });
+        if (records.profile) restoreLaterSettings(transaction, records.profile);
         transaction.updateDevice({ recordsRetainedAt: transaction.now });
       }),
   };

@@ -11,7 +11,7 @@ import {
   LOW_BOTTLE_DAYS,
 } from '../../engine';
 import { createInitialBottle } from '../records/createInitialBottle';
-import { type Bottle, isLive } from '../records/schemas';
+import { type Bottle, isLive, type Profile } from '../records/schemas';
 
 export interface BottleSummary {
   bottle: Bottle;
@@ -26,13 +26,16 @@ export interface BottleSummary {
   status: 'ok' | 'low' | 'empty';
 }
 
-/** The bottle started last, ignoring the one from an onboarding whose profile lost a merge. */
+/** Whether `bottle` is from an onboarding whose profile lost a merge, and was never adjusted. */
+function isDiscarded(bottle: Bottle, profile: Profile): boolean {
+  return bottle.isInitial && bottle.id !== profile.id && bottle.updatedAt === bottle.startedAt;
+}
+
+/** The bottle started last. */
 export const selectActiveBottle = createSelector(
   [(state) => state.records.bottles, selectProfile],
   (bottles, profile): Bottle => {
-    const candidates = bottles.filter(
-      (bottle) => isLive(bottle) && (!bottle.isInitial || bottle.id === profile.id),
-    );
+    const candidates = bottles.filter((bottle) => isLive(bottle) && !isDiscarded(bottle, profile));
     // The cloud can deliver a profile before any of its bottles.
     return findLatest(candidates, (bottle) => bottle.startedAt) ?? createInitialBottle(profile);
   },
@@ -51,7 +54,7 @@ export const selectBottle = createSelector(
     return {
       bottle,
       remainingDrops,
-      remainingShare: Math.min(1, remainingDrops / bottle.capacityDrops),
+      remainingShare: remainingDrops / bottle.capacityDrops,
       usageRate: computeUsageRate(nightLogs, nightDate),
       daysToEmpty,
       runOutDate: daysToEmpty === null ? null : addDays(nightDate, daysToEmpty),
