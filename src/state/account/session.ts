@@ -1,4 +1,4 @@
-import type { AccountState } from './accountState';
+import { type AccountState, INITIAL_ACCOUNT_STATE } from './accountState';
 import { hasErrorCode, throwRequestError } from './RequestError';
 import type { Services } from '../../services/types';
 import type { ActionContext } from '../store/actionContext';
@@ -14,10 +14,23 @@ export interface SessionScope {
   awaitResponse<T>(request: Promise<T>): Promise<T>;
 }
 
-export async function discardToken({ auth, tokenStore }: Services): Promise<void> {
+/** Discards the response to every request in progress, a sign-in included. */
+export function resetAccountState({ state }: ActionContext): void {
+  state.setState(({ account }) => ({
+    account: { ...INITIAL_ACCOUNT_STATE, sessionNumber: account.sessionNumber + 1 },
+  }));
+}
+
+/** Revocation needs the network, which a sign-out or a delete-all must not wait for. */
+export function revokeToken({ auth }: Services, token: string): void {
+  auth.signOut(token).catch(() => undefined);
+}
+
+export async function endSession(context: ActionContext): Promise<void> {
+  const { tokenStore } = context.services;
+  resetAccountState(context);
   const token = await tokenStore.getToken().catch(() => null);
-  // Revocation needs the network, which a sign-out or a delete-all must not wait for.
-  if (token) auth.signOut(token).catch(() => undefined);
+  if (token) revokeToken(context.services, token);
   await tokenStore.clearToken();
 }
 

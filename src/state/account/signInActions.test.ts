@@ -91,6 +91,22 @@ it.each(['signOut', 'deleteAllData'] as const)('%s revokes the token', async (ac
   expect(services.auth.revokedTokens).toEqual([TEST_TOKEN]);
 });
 
+it.each(['signOut', 'deleteAllData'] as const)(
+  '%s cancels a sign-in whose response is still to come',
+  async (actionName) => {
+    const { actions, services, select } = await createTestStore();
+    jest.spyOn(services.auth, 'verifyCode').mockImplementation(async () => {
+      await actions[actionName]();
+      return { token: TEST_TOKEN, userId: 'test-user' };
+    });
+
+    await expect(actions.signIn(TEST_EMAIL, TEST_CODE)).rejects.toThrow(UserError);
+    expect(select(selectAccountEmail)).toBeNull();
+    expect(services.tokenStore.token).toBeNull();
+    expect(services.auth.revokedTokens).toEqual([TEST_TOKEN]);
+  },
+);
+
 it('signs out while offline', async () => {
   const { actions, services, select } = await createSignedInStore();
   services.auth.error = createUnreachableError();

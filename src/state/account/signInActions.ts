@@ -1,6 +1,11 @@
-import { INITIAL_ACCOUNT_STATE } from './accountState';
 import { hasErrorCode, throwRequestError } from './RequestError';
-import { clearAccount, createSessionScope, discardToken } from './session';
+import {
+  clearAccount,
+  createSessionScope,
+  endSession,
+  resetAccountState,
+  revokeToken,
+} from './session';
 import type { Session } from '../../services/api/types';
 import { UserError } from '../errors';
 import { assertInput } from '../inputRules';
@@ -43,9 +48,7 @@ export function createSignInActions(context: ActionContext): SignInActions {
   }
 
   async function storeSession({ token, userId }: Session, email: string): Promise<void> {
-    state.setState(({ account }) => ({
-      account: { ...INITIAL_ACCOUNT_STATE, sessionNumber: account.sessionNumber + 1 },
-    }));
+    resetAccountState(context);
     await services.tokenStore.setToken(token);
     await transact((transaction) => {
       clearAccount(transaction);
@@ -68,18 +71,23 @@ export function createSignInActions(context: ActionContext): SignInActions {
 
     async signIn(email, code) {
       assertInput(code.length === SIGN_IN_CODE_LENGTH, 'Enter all six digits from your email.');
+      const { sessionNumber } = state.getState().account;
       const session = await services.auth.verifyCode(email, code).catch(throwRequestError);
+      if (state.getState().account.sessionNumber !== sessionNumber) {
+        revokeToken(services, session.token);
+        throw new UserError('That sign-in was cancelled. Ask for a new code.');
+      }
       try {
         await storeSession(session, email);
       } catch (cause) {
-        await discardToken(services).catch(reportEffectError);
+        await endSession(context).catch(reportEffectError);
         throw new UserError('Your phone couldn’t save the sign-in. Ask for a new code.', { cause });
       }
     },
 
     async signOut() {
       await transact(clearAccount);
-      await discardToken(services).catch(reportEffectError);
+      await endSession(context).catch(reportEffectError);
     },
 
     async deleteAccount() {

@@ -106,6 +106,35 @@ describe('synced copies', () => {
     expect(getDropsByDate(second)).toEqual({ '2027-06-20': 8 });
   });
 
+  it('removes the prep ticks and the plan’s nights from another device', async () => {
+    const [first, second] = await createSyncedPair();
+    await second.actions.togglePrep(TONIGHT, 'shave');
+    await second.actions.savePlan({ eventDate: '2027-06-20', targetDepth: 3 });
+    await second.actions.dismissRebuildNotice();
+
+    await first.actions.deleteAllData();
+    await syncStores(second);
+
+    expect(Array.from(second.services.storage.entries.values()).join()).not.toContain(TONIGHT);
+  });
+
+  it('publishes no record once sync is turned off during a pending delete-all', async () => {
+    const store = await createOnboardedStore();
+    const { actions, services } = store;
+    services.cloud.isAvailable = false;
+    await actions.deleteAllData();
+    await actions.completeOnboarding(DEFAULT_ONBOARDING);
+    services.cloud.isAvailable = true;
+    jest.spyOn(services.cloud, 'writeEntry').mockImplementationOnce((key, text) => {
+      services.cloud.entries.set(key, text);
+      return actions.setSyncEnabled(false);
+    });
+
+    await syncStores(store);
+
+    expect(listCloudKeys(store)).toEqual(['resetAt']);
+  });
+
   it('removes records that a faster clock dated after the delete-all', async () => {
     const [first, second] = await createSyncedPair();
     await logNights(second, [4, 4, 4]);

@@ -1,4 +1,4 @@
-import { discardToken } from '../account/session';
+import { endSession } from '../account/session';
 import { createDeviceState } from '../records/deviceState';
 import { getNextResetAt } from '../records/merge';
 import { EMPTY_RECORDS } from '../records/schemas';
@@ -11,9 +11,10 @@ export interface DeletionActions {
 }
 
 export function createDeletionActions(
-  { services, repository, enqueueTask, transact }: ActionContext,
+  context: ActionContext,
   { syncRecords }: SyncActions,
 ): DeletionActions {
+  const { services, repository, enqueueTask, transact } = context;
   return {
     async deleteAllData() {
       const wasHealthConnected = await transact((transaction) => {
@@ -36,7 +37,7 @@ export function createDeletionActions(
         enqueueTask(() => repository.removeOldGenerations()),
         services.widgets.clearStorage(),
         services.reminders.cancel(),
-        discardToken(services),
+        endSession(context),
         wasHealthConnected && services.health.disconnect(),
         syncRecords(),
       ]);

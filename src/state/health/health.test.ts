@@ -136,6 +136,16 @@ describe('the import', () => {
     expect(listEvents()).toMatchObject([{ date: '2027-06-08', type: 'gym' }]);
   });
 
+  it('discards a first read that a delete-all overtook', async () => {
+    jest.spyOn(app.services.health, 'listWorkouts').mockImplementation(async () => {
+      await app.actions.deleteAllData();
+      return [SWIM];
+    });
+    await connect([]);
+    expect(listEvents()).toEqual([]);
+    expect(app.select(selectHealthStatus)).toBe('notConnected');
+  });
+
   it('changes nothing in the cloud', async () => {
     await app.actions.syncRecords();
     const entriesBefore = await app.services.cloud.readEntries();

@@ -56,8 +56,13 @@ export function createHealthActions({ services, state, transact }: ActionContext
   return {
     connectHealth: () =>
       enqueueRead(async () => {
+        const { resetAt } = state.getState().records;
         const result = await readWorkouts(health.requestRead());
-        await transact((transaction) => storeResult(transaction, result));
+        await transact((transaction) => {
+          // The user deleted all data during the read.
+          if (transaction.state.records.resetAt > resetAt) return;
+          storeResult(transaction, result);
+        });
       }),
 
     async disconnectHealth() {

@@ -17,10 +17,14 @@ function mergeEntries(transaction: Transaction, entries: readonly CloudEntry[]):
 
   const sources = entries.flatMap((entry) => entry.records ?? []);
   const resetAt = Math.max(records.resetAt, ...sources.map((source) => source.resetAt));
-  const areRecordsRetained = resetAt > records.resetAt && device.recordsRetainedAt >= resetAt;
+  const isResetReceived = resetAt > records.resetAt;
+  const areRecordsRetained = isResetReceived && device.recordsRetainedAt >= resetAt;
   const localRecords = areRecordsRetained ? markRestored(records, resetAt) : records;
   const merged = mergeRecords(localRecords, ...sources);
   if (merged !== records) transaction.replaceData({ records: merged });
+  if (isResetReceived && merged.profile?.id !== records.profile?.id) {
+    transaction.updateDevice({ prepDraft: null, planRebuild: null });
+  }
 }
 
 /** Merges the cloud into the store, then publishes what the cloud lacks. */
@@ -71,7 +75,8 @@ export class Synchronizer {
     const { records, device } = state.getState();
     for (const [key, text] of computeCloudChanges(records, device, entries)) {
       // The user can turn sync off, or change account, between two writes.
-      if (!canUseCloud(state.getState())) return;
+      const current = state.getState();
+      if (!canUseCloud(current) || current.device.isSyncEnabled !== device.isSyncEnabled) return;
       if (text === null) await services.cloud.removeEntry(key);
       else await services.cloud.writeEntry(key, text);
     }
