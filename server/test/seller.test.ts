@@ -1,11 +1,14 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, it } from 'vitest';
 
-import { getErrorCode, OTHER_EMAIL } from './support/client';
-import { SELLER_API_KEY } from './support/environment';
+import { EMAIL, getErrorCode, OTHER_EMAIL } from './support/client';
+import { createDatabasePath, SELLER_API_KEY } from './support/environment';
 import { START_TIME, startServerWithSubscriber, startTestServer } from './support/testServer';
 
 it.each([
   ['put', '/seller/subscriptions/sub-1'],
+  ['delete', '/seller/subscriptions/sub-1'],
   ['get', '/seller/events'],
 ] as const)('%s %s requires the seller API key', async (method, path) => {
   const { server, token: customerToken } = await startServerWithSubscriber();
@@ -100,6 +103,58 @@ describe('PUT /seller/subscriptions/{subscriptionId}', () => {
       code: 'invalid_request',
       message: expect.stringContaining(field),
     });
+  });
+});
+
+describe('DELETE /seller/subscriptions/{subscriptionId}', () => {
+  it('removes the subscription and keeps the customer signed in', async () => {
+    const { server, token } = await startServerWithSubscriber();
+    expect((await server.deleteSubscription()).status).toBe(204);
+    expect(getErrorCode(await server.getSubscription(token))).toBe('subscription_not_found');
+  });
+
+  it('can be repeated', async () => {
+    const { server } = await startServerWithSubscriber();
+    await server.deleteSubscription();
+    expect((await server.deleteSubscription()).status).toBe(204);
+  });
+
+  it('removes its events and keeps those of another subscription', async () => {
+    const { server, token } = await startServerWithSubscriber();
+    await server.putSubscription({ email: OTHER_EMAIL }, 'sub-2');
+    await server.postAction(token, 'skip');
+    await server.postAction(await server.signIn(OTHER_EMAIL), 'pause');
+    await server.postAction(token, 'cancel');
+    await server.deleteSubscription();
+    expect((await server.getEventPage('?limit=1')).body).toMatchObject({
+      events: [{ id: 2, subscriptionId: 'sub-2' }],
+      hasMore: false,
+    });
+  });
+
+  it('keeps a cursor valid that points at a removed event', async () => {
+    const { server, token } = await startServerWithSubscriber();
+    await server.postAction(token, 'skip');
+    const { nextAfter } = (await server.getEventPage()).body;
+    await server.deleteSubscription();
+    await server.putSubscription({}, 'sub-2');
+    await server.postAction(token, 'pause');
+    const { body } = await server.getEventPage(`?after=${nextAfter}`);
+    expect(body.events).toMatchObject([{ action: 'pause' }]);
+  });
+
+  it('leaves no copy of the address in the database file', async () => {
+    const databasePath = createDatabasePath();
+    const server = await startTestServer({ DATABASE_PATH: databasePath });
+    await server.putSubscription();
+    await server.deleteSubscription();
+    await server.close();
+    expect(readFileSync(databasePath).includes(EMAIL)).toBe(false);
+  });
+
+  it('rejects an invalid subscriptionId', async () => {
+    const server = await startTestServer();
+    expect(getErrorCode(await server.deleteSubscription('sub 1'))).toBe('invalid_request');
   });
 });
 

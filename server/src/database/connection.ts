@@ -14,6 +14,8 @@ export function openDatabase(path: string, migrationsDirectory = MIGRATIONS_DIRE
   client.pragma('journal_mode = WAL');
   // FULL syncs the WAL at every commit, so an acknowledged action also survives power loss.
   client.pragma('synchronous = FULL');
+  // Without it, a deleted address stays readable in the file's free space.
+  client.pragma('secure_delete = ON');
 
   const database = drizzle(client);
   // A migration that rebuilds a table drops it, which would cascade to child rows. The pragma in

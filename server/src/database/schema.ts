@@ -75,7 +75,7 @@ export const subscriptions = sqliteTable(
   ],
 );
 
-/** Append-only log of customers' actions, each with the state that resulted from it. */
+/** Customers' actions, each with the state that resulted from it. */
 export const subscriptionEvents = sqliteTable('subscription_events', {
   id: integer('id').primaryKey({ autoIncrement: true }),
   subscriptionId: text('subscription_id')

@@ -160,6 +160,16 @@ const paths: ZodOpenApiPathsObject = {
         ),
       },
     },
+    delete: {
+      operationId: 'deleteSubscription',
+      summary: 'Erase a subscription, with its address and events',
+      security: sellerSecurity,
+      requestParams: { path: subscriptionParametersSchema },
+      responses: {
+        204: { description: 'Deleted, or not stored' },
+        ...describeErrors('invalid_request', 'unauthorized'),
+      },
+    },
   },
   '/seller/events': {
     get: {

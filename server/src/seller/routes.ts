@@ -30,6 +30,12 @@ export function registerSellerRoutes(router: IRouter, { config, seller }: Contex
     },
   );
 
+  router.delete('/seller/subscriptions/:subscriptionId', requireApiKey, (request, response) => {
+    const { subscriptionId } = parseInput(subscriptionParametersSchema, request.params);
+    seller.deleteSubscription(subscriptionId);
+    response.status(204).end();
+  });
+
   router.get('/seller/events', requireApiKey, (request, response) => {
     response.json(seller.listEvents(parseInput(eventQuerySchema, request.query)));
   });

@@ -12,6 +12,8 @@ import type { EventPage, EventQuery, SellerSubscription } from './schemas';
 export interface SellerService {
   /** Creates or replaces a subscription. It records no event: events are customers' actions. */
   putSubscription(subscriptionId: string, input: SellerSubscription): Subscription;
+  /** Removes a subscription and its events. An unknown `subscriptionId` changes nothing. */
+  deleteSubscription(subscriptionId: string): void;
   listEvents(query: EventQuery): EventPage;
 }
 
@@ -50,6 +52,20 @@ export function createSellerService(
           .returning()
           .get();
         return serializeSubscription(state, getLocalDate(clock(), timeZone));
+      });
+    },
+
+    deleteSubscription(subscriptionId) {
+      runTransaction(database, () => {
+        // AUTOINCREMENT never reuses an event ID, so a stored `after` cursor stays valid.
+        database
+          .delete(subscriptionEvents)
+          .where(eq(subscriptionEvents.subscriptionId, subscriptionId))
+          .run();
+        database
+          .delete(subscriptions)
+          .where(eq(subscriptions.subscriptionId, subscriptionId))
+          .run();
       });
     },
 

@@ -90,6 +90,11 @@ export function createClient(url: string, mailbox: Pick<Mailbox, 'getLatestCode'
       });
     },
 
+    deleteSubscription(subscriptionId = 'sub-1') {
+      const path = `/seller/subscriptions/${encodeURIComponent(subscriptionId)}`;
+      return sendRequest('delete', path, { token: SELLER_API_KEY });
+    },
+
     async listEventActions(): Promise<string[]> {
       const { body } = await getEventPage();
       return body.events.map((event: { action: string }) => event.action);
