@@ -1,6 +1,6 @@
 import type { TestServices } from './createTestServices';
 import { createOnboardedStore, createTestStore, type TestStore } from './createTestStore';
-import { EFFECT_DELAY_MS } from '../src/state/store/startEffectTask';
+import { runEffects } from './state/effects';
 
 // These helpers need Jest's fake timers.
 
@@ -11,23 +11,18 @@ export interface RunningApp extends TestStore {
   resume(now?: string): Promise<void>;
 }
 
-/** Runs the pending effects, and those that they trigger. */
-export function flushEffects(): Promise<void> {
-  return jest.advanceTimersByTimeAsync(5 * EFFECT_DELAY_MS);
-}
-
 /** Starts a store, with its effects, on what `services` have stored. */
 export async function launchApp(services: TestServices): Promise<RunningApp> {
   const store = await createTestStore(services);
   const close = store.start();
-  await flushEffects();
+  await runEffects();
   return {
     ...store,
     close,
     resume(now) {
       if (now) services.clock.setNow(now);
       services.lifecycle.emitForeground();
-      return flushEffects();
+      return runEffects();
     },
   };
 }

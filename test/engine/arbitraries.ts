@@ -17,7 +17,7 @@ function createDecimalArbitrary(min: number, max: number): fc.Arbitrary<number> 
 
 export const depthArbitrary = fc.constantFrom(...DEPTHS);
 export const dropsArbitrary = fc.nat(MAX_DROPS);
-export const checkLevelArbitrary = fc.nat(9).map((halfSteps) => halfSteps / 2);
+const checkLevelArbitrary = fc.nat(9).map((halfSteps) => halfSteps / 2);
 
 /** Histories with records from a week before the start date to `lastNightIndex`. */
 export function createHistoryArbitrary(

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { InstantSchema, LocalDateSchema, PlanNightsSchema, PrepSchema } from './schemas';
 
 export const APPEARANCES = ['auto', 'light', 'dark'] as const;
-export const SUBSCRIPTION_ACTIONS = ['skip', 'pause', 'resume', 'reorder', 'cancel'] as const;
+const SUBSCRIPTION_ACTIONS = ['skip', 'pause', 'resume', 'reorder', 'cancel'] as const;
 
 const DeliveryCacheSchema = v.object({
   subscriptionId: v.string(),

@@ -12,7 +12,7 @@ import {
 
 export const LOG_SOURCES = ['app', 'widget', 'control', 'backfill'] as const;
 export const PREP_ITEMS = ['exfoliate', 'shave', 'moisturize', 'washHands'] as const;
-export const PLAN_STATUSES = ['active', 'done', 'cancelled'] as const;
+const PLAN_STATUSES = ['active', 'done', 'cancelled'] as const;
 
 const MAX_INSTANT = Date.UTC(9999, 0);
 
@@ -32,7 +32,7 @@ export const LocalDateSchema = v.custom<LocalDate>(
 export const DropsSchema = createIntegerSchema(0, MAX_DROPS);
 export const CapacitySchema = createIntegerSchema(1, MAX_CAPACITY_DROPS);
 export const DepthSchema = v.picklist(DEPTHS);
-export const HabitTypeSchema = v.picklist(HABIT_TYPES);
+const HabitTypeSchema = v.picklist(HABIT_TYPES);
 export const LevelSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_GAUGE_LEVEL));
 export const PrepSchema = v.array(v.picklist(PREP_ITEMS));
 export const TimeSchema = v.pipe(v.string(), v.isoTime());

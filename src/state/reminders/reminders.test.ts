@@ -1,13 +1,14 @@
 import { selectNightLogs, selectReminderStatus, selectTonight, UserError } from '..';
 import { TONIGHT } from '../../../test/createTestStore';
-import { flushEffects, launchOnboardedApp, type RunningApp } from '../../../test/runningApp';
+import { launchOnboardedApp, type RunningApp } from '../../../test/runningApp';
+import { runEffects } from '../../../test/state/effects';
 import { listDates } from '../../engine';
 
 let app: RunningApp;
 
 async function enableReminder(time = '21:00') {
   await app.actions.enableReminder(time);
-  await flushEffects();
+  await runEffects();
 }
 
 function listScheduledNights() {
@@ -67,14 +68,14 @@ describe('scheduling', () => {
   it('keeps tonight after a back-fill', async () => {
     await enableReminder();
     await app.actions.backfillNight({ nightDate: '2027-06-09', drops: 4, habitTypes: [] });
-    await flushEffects();
+    await runEffects();
     expect(listScheduledNights()).toContain(TONIGHT);
   });
 
   it('drops only tonight once it is logged', async () => {
     await enableReminder();
     await app.actions.logNight(TONIGHT, 8);
-    await flushEffects();
+    await runEffects();
     expect(listScheduledNights()).toEqual(listDates('2027-06-11', 59));
   });
 
@@ -82,14 +83,14 @@ describe('scheduling', () => {
     const undo = await app.actions.logNight(TONIGHT, 8);
     await enableReminder();
     await undo?.();
-    await flushEffects();
+    await runEffects();
     expect(listScheduledNights()).toContain(TONIGHT);
   });
 
   it.each(['disableReminder', 'deleteAllData'] as const)('stops after %s', async (action) => {
     await enableReminder();
     await app.actions[action]();
-    await flushEffects();
+    await runEffects();
     expect(listScheduledNights()).toEqual([]);
   });
 

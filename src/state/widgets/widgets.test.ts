@@ -1,12 +1,8 @@
 import { selectLog, selectNightLogs, selectResolvedPlan } from '..';
 import { createTestServices } from '../../../test/createTestServices';
 import { TONIGHT } from '../../../test/createTestStore';
-import {
-  flushEffects,
-  launchApp,
-  launchOnboardedApp,
-  type RunningApp,
-} from '../../../test/runningApp';
+import { launchApp, launchOnboardedApp, type RunningApp } from '../../../test/runningApp';
+import { runEffects } from '../../../test/state/effects';
 import type { WidgetTap } from '../../services/widgets/types';
 
 let app: RunningApp;
@@ -42,7 +38,7 @@ describe('the snapshot', () => {
 
   it('follows a change of target', async () => {
     await app.actions.setTargetDepth(1);
-    await flushEffects();
+    await runEffects();
     expect(getWidgetStatus()).toEqual({ kind: 'due', drops: 4 });
   });
 
@@ -54,14 +50,14 @@ describe('the snapshot', () => {
     ['2027-06-21T06:00', { kind: 'unknown' }],
   ])('after a log of 8 on 10 June gives, at %s, %j', async (now, expectedStatus) => {
     await app.actions.logNight(TONIGHT, 8);
-    await flushEffects();
+    await runEffects();
     expect(getWidgetStatus(now)).toMatchObject(expectedStatus);
   });
 
   it('is removed, with the taps, by a delete-all', async () => {
     tapWidget('2027-06-10T21:05');
     await app.actions.deleteAllData();
-    await flushEffects();
+    await runEffects();
     expect(app.services.widgets).toMatchObject({ snapshot: null, taps: [] });
   });
 });
@@ -71,7 +67,7 @@ describe('a tap', () => {
 
   it('writes the night on which it happened, with that night’s count', async () => {
     await app.actions.logNight(TONIGHT, 8);
-    await flushEffects();
+    await runEffects();
     await tapWhileClosed('2027-06-11T21:00');
     expect(app.select(selectNightLogs)).toMatchObject([
       { nightDate: TONIGHT, drops: 8, source: 'app' },
@@ -136,7 +132,7 @@ describe('a tap', () => {
   it('is merged before the plan is checked, however slowly it is read', async () => {
     const { widgets } = app.services;
     await app.actions.savePlan({ eventDate: '2027-06-15', targetDepth: 4 });
-    await flushEffects();
+    await runEffects();
     jest
       .spyOn(widgets, 'listTaps')
       .mockImplementation(
