@@ -67,14 +67,16 @@ export function computeRemainingDrops(
 }
 
 function measureUsage(nightLogs: readonly LoggedNight[], nightDate: LocalDate): Usage | null {
-  const isTonightLogged = nightLogs.some((log) => log.nightDate === nightDate);
+  const earliestDate = addDays(nightDate, -USAGE_WINDOW_NIGHTS);
+  const recentLogs = nightLogs.filter((log) => log.nightDate >= earliestDate);
+  const isTonightLogged = recentLogs.some((log) => log.nightDate === nightDate);
   const lastDate = isTonightLogged ? nightDate : addDays(nightDate, -1);
   const firstDate = addDays(lastDate, 1 - USAGE_WINDOW_NIGHTS);
 
-  let firstLogDate = lastDate;
+  let firstLogDate = recentLogs.length < nightLogs.length ? earliestDate : lastDate;
   let logCount = 0;
   let totalDrops = 0;
-  for (const log of nightLogs) {
+  for (const log of recentLogs) {
     if (log.nightDate < firstLogDate) firstLogDate = log.nightDate;
     if (log.nightDate < firstDate || log.nightDate > lastDate) continue;
     logCount++;

@@ -61,6 +61,7 @@ export function computeDropsByLogPattern(
     const day = { level, pendingLevel, fadeRate, forecastFadeRate, responseFactor };
     const { drops } = night.recommend(day);
     dropsByLogPattern[pattern] = drops;
+    if (pattern.length === nights.length - 1) return;
     // A widget tap never replaces a log, so a stored log applies to both branches.
     visitPattern(`${pattern}0`, advanceDay(day, loggedDrops ?? 0));
     visitPattern(`${pattern}1`, advanceDay(day, loggedDrops ?? drops));

@@ -35,6 +35,17 @@ function findOriginDate(history: TanHistory, firstDate: LocalDate): LocalDate {
   return addDays(anchorDate, -1);
 }
 
+/** Removes the records that affect no morning from `firstDate` on. */
+export function trimHistory(history: TanHistory, firstDate: LocalDate): TanHistory {
+  const originDate = findOriginDate(history, firstDate);
+  return {
+    ...history,
+    nightLogs: history.nightLogs.filter((log) => log.nightDate >= originDate),
+    habitEvents: history.habitEvents.filter((event) => event.date >= originDate),
+    levelChecks: history.levelChecks.filter((check) => check.date >= originDate),
+  };
+}
+
 function buildTimeline(history: TanHistory, originDate: LocalDate, lastDate: LocalDate): Timeline {
   const dayCount = countDaysBetween(originDate, lastDate) + 1;
   const drops = new Array<number>(dayCount).fill(0);

@@ -11,7 +11,8 @@ const MAX_FITTED_CHECKS = 26;
 /** A check says nothing about the drops when they account for less level than this. */
 const MIN_APPLIED_LEVEL = 0.01;
 
-function listEligibleCheckDates(history: TanHistory, nightDate: LocalDate): LocalDate[] {
+/** Oldest first. */
+export function listEligibleCheckDates(history: TanHistory, nightDate: LocalDate): LocalDate[] {
   const resetDate = history.responseResetDate ?? '';
   return history.levelChecks
     .filter(({ date, isExternal }) => !isExternal && date > resetDate && date <= nightDate)

@@ -1,6 +1,6 @@
-import { summarizeHabits } from './habits';
-import { replayHistory } from './replay';
-import { fitResponseFactor } from './responseFactor';
+import { getHabitWindowStart, summarizeHabits } from './habits';
+import { replayHistory, trimHistory } from './replay';
+import { fitResponseFactor, listEligibleCheckDates } from './responseFactor';
 import type { LocalDate, LoggedNight, TanHistory, TanState } from './types';
 
 export function findLoggedDrops(
@@ -10,8 +10,16 @@ export function findLoggedDrops(
   return nightLogs.find((log) => log.nightDate === nightDate)?.drops ?? null;
 }
 
+/** The earliest date that the fit or the habit window of `nightDate` reads. */
+function findFirstInputDate(history: TanHistory, nightDate: LocalDate): LocalDate {
+  const [firstCheckDate] = listEligibleCheckDates(history, nightDate);
+  const windowStart = getHabitWindowStart(nightDate);
+  return firstCheckDate && firstCheckDate < windowStart ? firstCheckDate : windowStart;
+}
+
 /** The state on the morning of `nightDate`. Records with a later date are ignored. */
-export function computeTanState(history: TanHistory, nightDate: LocalDate): TanState {
+export function computeTanState(fullHistory: TanHistory, nightDate: LocalDate): TanState {
+  const history = trimHistory(fullHistory, findFirstInputDate(fullHistory, nightDate));
   const fit = fitResponseFactor(history, nightDate);
   const [morning] = replayHistory(history, nightDate, nightDate, fit.responseFactor);
   return {

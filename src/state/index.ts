@@ -44,7 +44,7 @@ export {
   selectResolvedPlan,
 } from './selectors/plan';
 export * from './selectors/profile';
-export { selectLog, selectTonight, type Tonight } from './selectors/tonight';
+export { selectTonight, type Tonight } from './selectors/tonight';
 export type { Undo } from './store/actionContext';
 export type { AppState } from './store/appState';
 export { StoreContext, useActions, useAppState } from './store/StoreContext';

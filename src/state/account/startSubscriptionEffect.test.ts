@@ -1,7 +1,8 @@
 import { selectConnection, selectSubscription } from '..';
 import { TEST_CODE, TEST_EMAIL } from '../../../test/fakes/FakeAuthService';
-import { flushEffects, launchApp, launchOnboardedApp } from '../../../test/runningApp';
+import { launchApp, launchOnboardedApp } from '../../../test/runningApp';
 import { createSignedInStore } from '../../../test/state/account';
+import { runEffects } from '../../../test/state/effects';
 
 const TEN_MINUTES_MS = 600_000;
 
@@ -29,7 +30,7 @@ it('makes no request while signed out', async () => {
 it('fetches the subscription after a sign-in', async () => {
   const app = await launchOnboardedApp();
   await app.actions.signIn(TEST_EMAIL, TEST_CODE);
-  await flushEffects();
+  await runEffects();
 
   expect(app.select(selectSubscription)?.status).toBe('active');
 });
@@ -48,7 +49,7 @@ it('follows the network connection', async () => {
   expect(app.select(selectConnection)).toBe('offline');
 
   app.services.network.emitConnection(true);
-  await flushEffects();
+  await runEffects();
   expect(app.select(selectConnection)).toBe('online');
 });
 

@@ -2,8 +2,7 @@ import { computeBottleBalance } from '../../engine';
 import { assertCapacity, assertRemainingDrops } from '../inputRules';
 import { BOTTLES } from '../records/collections';
 import { selectActiveBottle } from '../selectors/bottle';
-import { selectNightLogs } from '../selectors/history';
-import { selectLog } from '../selectors/tonight';
+import { selectLog, selectNightLogs } from '../selectors/history';
 import type { ActionContext, Undo } from '../store/actionContext';
 
 export interface BottleActions {

@@ -8,10 +8,11 @@ import {
   selectBackfillDates,
   selectHabitEvents,
   selectLevelChecks,
+  selectLog,
   selectTanState,
 } from '../selectors/history';
 import { selectProfile } from '../selectors/profile';
-import { selectLog, selectPrep } from '../selectors/tonight';
+import { selectPrep } from '../selectors/tonight';
 import type { ActionContext, Undo } from '../store/actionContext';
 import type { AppState } from '../store/appState';
 import type { Transaction } from '../store/Transaction';

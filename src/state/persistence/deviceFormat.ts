@@ -5,7 +5,6 @@ import { parseStoredValue } from './parseStoredValue';
 import {
   BOTTLES,
   type Collection,
-  getMonth,
   HABIT_EVENTS,
   HEALTH_EVENTS,
   LEVEL_CHECKS,
@@ -15,6 +14,7 @@ import {
   type StoredData,
 } from '../records/collections';
 import { createDeviceState, DeviceStateSchema } from '../records/deviceState';
+import { filterByMonths, findChangedMonths, getMonth } from '../records/months';
 import { EMPTY_RECORDS, InstantSchema, ProfileSchema, type Revision } from '../records/schemas';
 
 /** What an empty storage decodes to. */
@@ -53,21 +53,16 @@ export function decodeEntries(entries: Entries): StoredData {
   };
 }
 
-/** Edits keep each record at its index, so a comparison by index finds just the edited months. */
 function groupChangedMonths(
   collection: Collection,
   previous: readonly Revision[],
   next: readonly Revision[],
 ): Map<string, Revision[]> {
-  if (previous === next) return new Map();
-  const changedRecords = [
-    ...previous.filter((record, index) => record !== next[index]),
-    ...next.filter((record, index) => record !== previous[index]),
-  ];
-  const recordsByMonth = new Map<string, Revision[]>(
-    changedRecords.map((record) => [getMonth(collection, record), []]),
-  );
-  for (const record of next) recordsByMonth.get(getMonth(collection, record))?.push(record);
+  const months = findChangedMonths(collection, previous, next);
+  const recordsByMonth = new Map<string, Revision[]>(Array.from(months, (month) => [month, []]));
+  for (const record of filterByMonths(collection, next, months)) {
+    recordsByMonth.get(getMonth(collection, record))?.push(record);
+  }
   return recordsByMonth;
 }
 

@@ -98,8 +98,3 @@ export const SYNCED_COLLECTIONS: readonly SyncedCollection[] = [
 ];
 
 export const STORED_COLLECTIONS: readonly Collection[] = [...SYNCED_COLLECTIONS, HEALTH_EVENTS];
-
-/** Returns the record's shard month as `YYYY-MM`. */
-export function getMonth<T extends Revision>(collection: Collection<T>, record: T): string {
-  return collection.getDate(record).slice(0, 7);
-}

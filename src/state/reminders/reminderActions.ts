@@ -1,6 +1,6 @@
 import { getInstantOnNight, getNightDate, listDates, type LocalDate } from '../../engine';
 import type { ProfileActions } from '../actions/profile';
-import { selectLogsByDate } from '../selectors/history';
+import { selectLog } from '../selectors/history';
 import { selectProfile } from '../selectors/profile';
 import type { ActionContext } from '../store/actionContext';
 import type { AppState } from '../store/appState';
@@ -40,9 +40,8 @@ export function selectReminderStatus(state: AppState): ReminderStatus {
 }
 
 function listReminderNights(state: AppState, time: string, now: Date): LocalDate[] {
-  const logsByDate = selectLogsByDate(state);
   return listDates(getNightDate(now), SCHEDULED_NIGHT_COUNT).filter(
-    (nightDate) => !logsByDate.has(nightDate) && getInstantOnNight(nightDate, time) > now,
+    (nightDate) => !selectLog(state, nightDate) && getInstantOnNight(nightDate, time) > now,
   );
 }
 
@@ -74,8 +73,9 @@ export function createReminderActions(
     updateReminders: () =>
       enqueueUpdate(async () => {
         const isReminderRefused = !(await reminders.hasPermission());
-        if (isReminderRefused !== state.getState().isReminderRefused)
+        if (isReminderRefused !== state.getState().isReminderRefused) {
           state.setState({ isReminderRefused });
+        }
 
         const time = selectReminderTime(state.getState());
         if (time === null || isReminderRefused) return reminders.cancel();

@@ -9,6 +9,7 @@ import {
   type TanHistory,
 } from '../../engine';
 import { type HabitEvent, isLive, type LevelCheck, type NightLog } from '../records/schemas';
+import type { AppState } from '../store/appState';
 
 /** In no particular order. */
 export const selectNightLogs = createSelector(
@@ -16,18 +17,33 @@ export const selectNightLogs = createSelector(
   (logs): readonly NightLog[] => logs.filter(isLive),
 );
 
-export const selectLogsByDate = createSelector(
-  [selectNightLogs],
-  (logs): ReadonlyMap<LocalDate, NightLog> => new Map(logs.map((log) => [log.nightDate, log])),
+function indexByDate(logs: readonly NightLog[]): ReadonlyMap<LocalDate, NightLog> {
+  return new Map(logs.map((log) => [log.nightDate, log]));
+}
+
+/** Indexes the whole history after each Log. `selectLog` is cheaper for a recent night. */
+export const selectLogsByDate = createSelector([selectNightLogs], indexByDate);
+
+const selectFirstBackfillDate = createSelector([selectNightDate], (nightDate) =>
+  addDays(nightDate, -BACKFILL_NIGHT_COUNT),
 );
+
+const selectRecentLogsByDate = createSelector(
+  [selectNightLogs, selectFirstBackfillDate],
+  (logs, firstDate) => indexByDate(logs.filter((log) => log.nightDate >= firstDate)),
+);
+
+export function selectLog(state: AppState, nightDate: LocalDate): NightLog | null {
+  const isRecent = nightDate >= selectFirstBackfillDate(state);
+  const logsByDate = isRecent ? selectRecentLogsByDate(state) : selectLogsByDate(state);
+  return logsByDate.get(nightDate) ?? null;
+}
 
 /** The previous seven nights that have no log, oldest first. */
 export const selectBackfillDates = createSelector(
-  [selectLogsByDate, selectNightDate],
-  (logsByDate, nightDate): readonly LocalDate[] =>
-    listDates(addDays(nightDate, -BACKFILL_NIGHT_COUNT), BACKFILL_NIGHT_COUNT).filter(
-      (date) => !logsByDate.has(date),
-    ),
+  [selectRecentLogsByDate, selectFirstBackfillDate],
+  (logsByDate, firstDate): readonly LocalDate[] =>
+    listDates(firstDate, BACKFILL_NIGHT_COUNT).filter((date) => !logsByDate.has(date)),
 );
 
 /** Manual and health events, in no particular order. */
@@ -37,15 +53,21 @@ export const selectHabitEvents = createSelector(
     [...manualEvents, ...healthEvents].filter(isLive),
 );
 
+function compareDates(left: { date: LocalDate }, right: { date: LocalDate }): number {
+  if (left.date === right.date) return 0;
+  return left.date < right.date ? -1 : 1;
+}
+
 /** Iterates from the latest date to the earliest. */
 export const selectHabitsByDate = createSelector(
   [selectHabitEvents],
   (events): ReadonlyMap<LocalDate, readonly HabitEvent[]> => {
-    const dates = events.map((event) => event.date).sort();
-    const eventsByDate = new Map<LocalDate, HabitEvent[]>(
-      dates.reverse().map((date) => [date, []]),
-    );
-    for (const event of events) eventsByDate.get(event.date)?.push(event);
+    const eventsByDate = new Map<LocalDate, HabitEvent[]>();
+    for (const event of [...events].sort(compareDates).reverse()) {
+      const dateEvents = eventsByDate.get(event.date);
+      if (dateEvents) dateEvents.unshift(event);
+      else eventsByDate.set(event.date, [event]);
+    }
     return eventsByDate;
   },
 );
@@ -53,8 +75,7 @@ export const selectHabitsByDate = createSelector(
 /** Oldest first. */
 export const selectLevelChecks = createSelector(
   [(state) => state.records.levelChecks],
-  (checks): readonly LevelCheck[] =>
-    checks.filter(isLive).sort((left, right) => (left.date < right.date ? -1 : 1)),
+  (checks): readonly LevelCheck[] => checks.filter(isLive).sort(compareDates),
 );
 
 export const selectTanHistory = createSelector(

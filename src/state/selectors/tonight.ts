@@ -1,5 +1,5 @@
 import { createSelector } from './createSelector';
-import { selectLogsByDate, selectTanState } from './history';
+import { selectLog, selectTanState } from './history';
 import { selectActivePlan } from './plan';
 import { selectNightDate, selectTargetDepth } from './profile';
 import { type LocalDate, recommendTonight, type TonightRecommendation } from '../../engine';
@@ -14,10 +14,6 @@ export interface Tonight {
 }
 
 const NO_PREP: PrepItem[] = [];
-
-export function selectLog(state: AppState, nightDate: LocalDate): NightLog | null {
-  return selectLogsByDate(state).get(nightDate) ?? null;
-}
 
 export function selectPrep(state: AppState, nightDate: LocalDate): PrepItem[] {
   const { prepDraft } = state.device;

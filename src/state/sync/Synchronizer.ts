@@ -1,5 +1,6 @@
 import { type CloudEntry, decodeCloudEntry } from './cloudFormat';
 import { computeCloudChanges } from './computeCloudChanges';
+import { narrowScope, type SyncScope } from './syncScope';
 import { markRestored, mergeRecords } from '../records/merge';
 import type { ActionContext } from '../store/actionContext';
 import type { AppState, CloudFailure } from '../store/appState';
@@ -11,11 +12,16 @@ function canUseCloud({ status, device }: AppState): boolean {
   return status === 'ready' && hasWork && !device.hasCloudAccountChanged;
 }
 
-function mergeEntries(transaction: Transaction, entries: readonly CloudEntry[]): void {
+/** Returns false, and merges nothing, if sync is off or paused. */
+function mergeScope(transaction: Transaction, scope: SyncScope): boolean {
   const { records, device } = transaction.state;
-  if (!canUseCloud(transaction.state) || !device.isSyncEnabled) return;
+  if (!canUseCloud(transaction.state) || !device.isSyncEnabled) return false;
 
-  const sources = entries.flatMap((entry) => entry.records ?? []);
+  const sources = scope.entries.flatMap((entry) => entry.records ?? []);
+  // After a local edit the cloud has nothing new, which the scope's records are enough to show.
+  const isNarrowed = scope.records !== records;
+  if (isNarrowed && mergeRecords(scope.records, ...sources) === scope.records) return true;
+
   const resetAt = Math.max(records.resetAt, ...sources.map((source) => source.resetAt));
   const isResetReceived = resetAt > records.resetAt;
   const areRecordsRetained = isResetReceived && device.recordsRetainedAt >= resetAt;
@@ -25,14 +31,17 @@ function mergeEntries(transaction: Transaction, entries: readonly CloudEntry[]):
   if (isResetReceived && merged.profile?.id !== records.profile?.id) {
     transaction.updateDevice({ prepDraft: null, planRebuild: null });
   }
+  return true;
 }
 
 /** Merges the cloud into the store, then publishes what the cloud lacks. */
 export class Synchronizer {
   private readonly context: ActionContext;
   private readonly enqueueTask = createTaskQueue();
-  /** The previous read by key, so that only changed entries are decoded. */
+  /** The entries last read or written, by key, so that only changed entries are decoded. */
   private decodedEntries = new Map<string, CloudEntry>();
+  /** The records and entries after the last complete sync. `null` if that ran with sync off. */
+  private reconciled: { deviceId: string; scope: SyncScope } | null = null;
   private isQuotaExceeded = false;
 
   constructor(context: ActionContext) {
@@ -46,8 +55,10 @@ export class Synchronizer {
       this.isQuotaExceeded = false;
       try {
         const entries = await this.readEntries();
-        await this.context.transact((transaction) => mergeEntries(transaction, entries));
-        await this.publishChanges(entries);
+        const isMerged = await this.context.transact((transaction) =>
+          mergeScope(transaction, this.getScope(transaction.state, entries)),
+        );
+        await this.publishChanges(entries, isMerged);
         this.setFailure(this.isQuotaExceeded ? 'full' : null);
       } catch {
         this.setFailure(this.isQuotaExceeded ? 'full' : 'unavailable');
@@ -70,21 +81,46 @@ export class Synchronizer {
     return entries;
   }
 
-  private async publishChanges(entries: readonly CloudEntry[]): Promise<void> {
-    const { services, state, transact } = this.context;
+  private getScope({ records, device }: AppState, entries: readonly CloudEntry[]): SyncScope {
+    const { reconciled } = this;
+    const isComparable = reconciled?.deviceId === device.deviceId && !device.isCloudResetPending;
+    return narrowScope({ records, entries }, isComparable ? reconciled.scope : null);
+  }
+
+  private async publishChanges(entries: readonly CloudEntry[], isMerged: boolean): Promise<void> {
+    const { state, transact } = this.context;
     const { records, device } = state.getState();
-    for (const [key, text] of computeCloudChanges(records, device, entries)) {
+    if (!canUseCloud(state.getState())) return;
+
+    const scope = this.getScope(state.getState(), entries);
+    for (const [key, text] of computeCloudChanges(scope.records, device, scope.entries)) {
       // The user can turn sync off, or change account, between two writes.
       const current = state.getState();
       if (!canUseCloud(current) || current.device.isSyncEnabled !== device.isSyncEnabled) return;
-      if (text === null) await services.cloud.removeEntry(key);
-      else await services.cloud.writeEntry(key, text);
+      await this.applyChange(key, text);
     }
+    const publishedScope = { records, entries: Array.from(this.decodedEntries.values()) };
+    this.reconciled =
+      isMerged && device.isSyncEnabled
+        ? { deviceId: device.deviceId, scope: publishedScope }
+        : null;
 
     await transact((transaction) => {
       const isResetPublished = transaction.state.records.resetAt === records.resetAt;
       if (isResetPublished) transaction.updateDevice({ isCloudResetPending: false });
     });
+  }
+
+  /** Caches the change too, so that the next read differs if the cloud dropped it. */
+  private async applyChange(key: string, text: string | null): Promise<void> {
+    const { cloud } = this.context.services;
+    if (text === null) {
+      await cloud.removeEntry(key);
+      this.decodedEntries.delete(key);
+    } else {
+      await cloud.writeEntry(key, text);
+      this.decodedEntries.set(key, decodeCloudEntry(key, text));
+    }
   }
 
   private setFailure(cloudFailure: CloudFailure | null): void {

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { decodeMonth, encodeMonth } from './monthFormat';
-import { getMonth, SYNCED_COLLECTIONS } from '../records/collections';
+import { SYNCED_COLLECTIONS } from '../records/collections';
+import { getMonth } from '../records/months';
 import {
   createEmptyRecords,
   EMPTY_RECORDS,
@@ -13,13 +14,15 @@ import {
 
 export const RESET_KEY = 'resetAt';
 
-const SHARD_KEY_PATTERN = /^v1\.([^.]+)\.(profile|\d{4}-\d{2})$/;
+const SHARD_KEY_PATTERN = /^v1\.([^.]+)\.(profile|(\d{4}-\d{2}))$/;
 
 export interface CloudEntry {
   key: string;
   text: string;
   /** The installation that writes the key. `null` for `RESET_KEY` and for unknown keys. */
   deviceId: string | null;
+  /** `YYYY-MM` for a key that holds one month's records, otherwise `null`. */
+  month: string | null;
   /** `null` if the entry is corrupt or in a newer format. */
   records: SyncedRecords | null;
 }
@@ -39,9 +42,9 @@ function decodeRecords(name: string | undefined, text: string): SyncedRecords | 
 }
 
 export function decodeCloudEntry(key: string, text: string): CloudEntry {
-  const [, deviceId = null, shardName] = SHARD_KEY_PATTERN.exec(key) ?? [];
+  const [, deviceId = null, shardName, month = null] = SHARD_KEY_PATTERN.exec(key) ?? [];
   const records = decodeRecords(key === RESET_KEY ? key : shardName, text);
-  return { key, text, deviceId, records };
+  return { key, text, deviceId, month, records };
 }
 
 /** Returns the values, by key, under which `deviceId` publishes `records`. */

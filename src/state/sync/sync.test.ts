@@ -170,6 +170,29 @@ describe('cloud entries', () => {
     expect(writeEntry).toHaveBeenCalledTimes(1);
   });
 
+  it('writes a key again after the cloud dropped the write', async () => {
+    const [store] = await createSyncedPair();
+    await store.actions.logNight(TONIGHT, 4);
+    jest.spyOn(store.services.cloud, 'writeEntry').mockResolvedValueOnce();
+
+    expect(getDropsByDate(await createPeerStore(store))).toEqual({ [TONIGHT]: 4 });
+  });
+
+  it('leaves nothing for a restart to publish after edits to several months', async () => {
+    const store = await createStoreWithRecords(createSampleRecords(90, TONIGHT));
+    const peer = await createPeerStore(store);
+    const [movedEvent, deletedEvent] = store.select(selectHabitEvents);
+    await peer.actions.editHabit(movedEvent!.id, { date: TONIGHT, type: 'swim' });
+    await store.actions.deleteHabit(deletedEvent!.id);
+    await syncStores(store, peer);
+    const expected = new Map(store.services.cloud.entries);
+
+    await syncStores(await createTestStore(store.services), await createTestStore(peer.services));
+
+    expect(getRecords(peer)).toEqual(getRecords(store));
+    expect(store.services.cloud.entries).toEqual(expected);
+  });
+
   it('does not treat an empty cloud as a deletion', async () => {
     const [store] = await createSyncedPair();
     await store.actions.logNight(TONIGHT, 4);
