@@ -59,6 +59,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android'],
   icon: './assets/images/icon.png',
+  experiments: { reactCompiler: true },
   primaryColor: LIGHT_PALETTE.accent,
   ios: {
     bundleIdentifier: APP_ID,

@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import rootConfig from '../app.config';
 
-const { name, slug, version, scheme, orientation, userInterfaceStyle } = rootConfig;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } = rootConfig;
 
 // This project only serves JavaScript. Icons and plugins belong to the root's native build.
 const config: ExpoConfig = {
@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
   android: { package: rootConfig.android?.package },

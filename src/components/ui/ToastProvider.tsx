@@ -21,7 +21,7 @@ export interface Toast {
   action?: ButtonAction;
 }
 
-type ToastSetter = Dispatch<SetStateAction<Toast | null>>;
+export type ToastSetter = Dispatch<SetStateAction<Toast | null>>;
 
 export const CurrentToastContext = createContext<Toast | null>(null);
 const ToastSetterContext = createContext<ToastSetter | null>(null);
