@@ -79,9 +79,9 @@ describe('computeTanState', () => {
 });
 
 describe('computeLevelSeries', () => {
-  it('gives the level of computeTanState for every date when there are no checks', () => {
+  it('gives the level of computeTanState for every date, whatever checks follow it', () => {
     assertProperty(
-      fc.property(createHistoryArbitrary(30, 0), (history) => {
+      fc.property(createHistoryArbitrary(30), (history) => {
         const levels = computeLevelSeries(history, getDate(-9), getDate(20), getDate(30));
         expect(levels).toEqual(
           Array.from({ length: 30 }, (_, index) => createState(history, index - 9).level),

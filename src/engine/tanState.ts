@@ -1,3 +1,4 @@
+import { addDays } from './dates';
 import { getHabitWindowStart, summarizeHabits } from './habits';
 import { replayHistory, trimHistory } from './replay';
 import { fitResponseFactor, listEligibleCheckDates } from './responseFactor';
@@ -33,16 +34,29 @@ export function computeTanState(fullHistory: TanHistory, nightDate: LocalDate): 
 }
 
 /**
- * Morning levels from `firstDate` to the earlier of `lastDate` and `nightDate`, using the response
- * factor of `nightDate`. Dates before the history begins have level 0.
+ * Morning levels from `firstDate` to the earlier of `lastDate` and `nightDate`. Each uses the
+ * response factor of its own date, so a later check does not change the past. Dates before the
+ * history begins have level 0.
  */
 export function computeLevelSeries(
-  history: TanHistory,
+  fullHistory: TanHistory,
   firstDate: LocalDate,
   lastDate: LocalDate,
   nightDate: LocalDate,
 ): number[] {
-  const { responseFactor } = fitResponseFactor(history, nightDate);
+  const history = trimHistory(fullHistory, findFirstInputDate(fullHistory, firstDate));
   const endDate = lastDate < nightDate ? lastDate : nightDate;
-  return replayHistory(history, firstDate, endDate, responseFactor).map(({ level }) => level);
+  const checkDates = history.levelChecks
+    .map(({ date }) => date)
+    .filter((date) => date > firstDate && date <= endDate)
+    .sort();
+  // The factor changes only on the date of a check.
+  return [firstDate, ...checkDates].flatMap((segmentStart, index) => {
+    const nextCheckDate = checkDates[index];
+    const segmentEnd = nextCheckDate ? addDays(nextCheckDate, -1) : endDate;
+    const { responseFactor } = fitResponseFactor(history, segmentStart);
+    return replayHistory(history, segmentStart, segmentEnd, responseFactor).map(
+      ({ level }) => level,
+    );
+  });
 }
