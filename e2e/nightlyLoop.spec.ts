@@ -46,6 +46,13 @@ test('Log is visible without scrolling at 375 x 667', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Log 8 drops' })).toBeInViewport({ ratio: 1 });
 });
 
+test('Back stays on screen at the end of a long page', async ({ page }) => {
+  await openApp(page, await createOnboardedStore(), '/settings');
+  await page.getByRole('button', { name: 'Delete all data' }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('button', { name: 'Back', exact: true }).last()).toBeInViewport();
+});
+
 test('an unknown link opens Tonight', async ({ page }) => {
   await openApp(page, await createOnboardedStore(), '/no-such-screen');
 

@@ -13,7 +13,7 @@ import {
 import { chooseBackupFile } from '../support/files';
 import type { Scenes } from '../support/scenes';
 
-const LONG_EMAIL = 'alexandra.featherstonehaugh-cholmondeley@correspondence.example.com';
+const LONG_EMAIL = 'a-rather-long-mailbox-name@correspondence.example.com';
 
 async function openSettings(page: Page, isSyncEnabled = true) {
   await openApp(page, await createOnboardedStore({ isSyncEnabled }), '/settings');

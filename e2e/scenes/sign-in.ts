@@ -11,7 +11,7 @@ import { pressControl } from '../support/app';
 import { openAppWithFakeApi } from '../support/fakeApi';
 import type { Scenes } from '../support/scenes';
 
-const LONG_EMAIL = 'alexandra.featherstonehaugh@a-long-company-name.example.com';
+const LONG_EMAIL = 'a-rather-long-mailbox-name@a-long-company-name.example.com';
 
 async function openSignIn(page: Page) {
   const store = await createOnboardedStore();

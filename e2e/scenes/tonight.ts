@@ -25,6 +25,17 @@ export const scenes: Scenes = {
   },
   'missed-and-low': async (page) =>
     openApp(page, await createStoreAfterNights([12, 1, 2, null], 30)),
+  'first-log': async (page) => {
+    await openApp(page, await createOnboardedStore());
+    await pressControl(page, /^Log /);
+  },
+  'after-break': async (page) =>
+    openApp(page, await createStoreAfterNights([12, null, null, null, null, null])),
+  'plan-and-check-due': async (page) => {
+    const store = await createStoreAfterNights([12, 1, 2, 0, 2, 1, 2, 1]);
+    await store.actions.savePlan({ eventDate: '2027-06-22', targetDepth: 4 });
+    await openApp(page, store);
+  },
   'save-error': async (page) => {
     await openApp(page, await createStoreAfterNights([12]));
     await failStorageWrites(page);

@@ -74,8 +74,8 @@ export function assertEventDate(eventDate: LocalDate, nightDate: LocalDate): voi
 function describeInvalidCount(text: string): string {
   if (text === '') return 'Enter a number of drops.';
   if (/ml$/i.test(text)) return 'Enter the number of drops, not millilitres.';
-  if (/\d?[.,]\d/.test(text)) return 'Enter a whole number of drops, such as 600.';
-  return 'Use digits only, such as 600.';
+  if (/\d?[.,]\d/.test(text)) return 'Enter a whole number of drops.';
+  return 'Use digits only.';
 }
 
 function parseDropCount(text: string, assertValue: (value: number) => void): ParseResult {

@@ -1,28 +1,33 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type FlatListProps } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeroSurface } from './HeroSurface';
-import { usePalette } from './palette';
+import { PaletteContext, usePalette } from './palette';
 import { ToastOutlet } from './ToastOutlet';
 import { HERO_PALETTE, LIGHT_PALETTE } from '../../constants/colors';
-import { RADII, SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout';
 
 /** Room at the end of the content, so that the last control can scroll clear of a toast. */
 const TOAST_CLEARANCE = 76;
 /** The extent of a `list` that stays mounted, in viewport heights. */
 const LIST_WINDOW_SIZE = 5;
 
-interface ScreenProps<Item> extends PropsWithChildren {
-  /** A `TabHeader` or `StackHeader`. */
+export interface ScreenProps<Item> extends PropsWithChildren {
   header: ReactNode;
+  /** Shown under the status bar once the top of `header` has scrolled away. */
+  pinnedHeader?: ReactNode;
   /** When given, it is drawn with `header` on the full-bleed gradient. */
   hero?: ReactNode;
   /** Stays above the keyboard and the home bar while the content scrolls. */
@@ -37,6 +42,7 @@ interface ScreenProps<Item> extends PropsWithChildren {
 
 export function Screen<Item>({
   header,
+  pinnedHeader,
   hero,
   footer,
   backdrop,
@@ -46,18 +52,23 @@ export function Screen<Item>({
 }: ScreenProps<Item>): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const coverStyle = useAnimatedStyle(() => ({ opacity: scrollOffset.get() > SPACING.sm ? 1 : 0 }));
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isHeaderPinned, setIsHeaderPinned] = useState(false);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsScrolled(nativeEvent.contentOffset.y > SPACING.sm);
+    setIsHeaderPinned(nativeEvent.contentOffset.y > SPACING.md + MIN_TOUCH_SIZE);
+  }
 
   const topPalette = hero ? HERO_PALETTE : palette;
   const topStyle = [styles.top, { paddingTop: insets.top + SPACING.md }];
   const bottomInset = isTab || footer ? 0 : insets.bottom;
   const scrollProps = {
     onScroll: handleScroll,
+    scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'interactive',
-    contentContainerStyle: { paddingBottom: bottomInset + (footer ? SPACING.md : TOAST_CLEARANCE) },
+    contentContainerStyle: { paddingBottom: bottomInset + TOAST_CLEARANCE },
   } as const;
   const content = (
     <>
@@ -93,20 +104,23 @@ export function Screen<Item>({
             windowSize={LIST_WINDOW_SIZE}
           />
         ) : (
-          <Animated.ScrollView {...scrollProps}>{content}</Animated.ScrollView>
+          <ScrollView {...scrollProps}>{content}</ScrollView>
         )}
         <ToastOutlet bottomInset={bottomInset} />
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>
       )}
-      <Animated.View
-        style={[
-          styles.statusBarCover,
-          { height: insets.top, backgroundColor: topPalette.background },
-          coverStyle,
-        ]}
-      />
+      {isScrolled && (
+        <View
+          style={[
+            styles.statusBarCover,
+            { paddingTop: insets.top, backgroundColor: topPalette.background },
+          ]}
+        >
+          <PaletteContext value={topPalette}>{isHeaderPinned && pinnedHeader}</PaletteContext>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -138,5 +152,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
   listItem: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
-  statusBarCover: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  statusBarCover: { position: 'absolute', top: 0, width: '100%' },
 });

@@ -3,18 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { goBack } from './navigation';
 import { Row, RowFill } from './Row';
 import { Text } from './Text';
-import { TextButton, type ButtonAction } from './TextButton';
-import { SPACING } from '../../constants/layout';
 
-interface TitleProps {
+export interface ScreenTitleProps {
   overline?: string;
   title: string;
 }
 
-export function ScreenTitle({ overline, title }: TitleProps): ReactElement {
+export function ScreenTitle({ overline, title }: ScreenTitleProps): ReactElement {
   return (
     <View style={styles.title}>
       {overline !== undefined && (
@@ -30,7 +27,7 @@ export function ScreenTitle({ overline, title }: TitleProps): ReactElement {
 }
 
 /** The header of a tab: its title beside the Settings button. */
-export function TabHeader(props: TitleProps): ReactElement {
+export function TabHeader(props: ScreenTitleProps): ReactElement {
   return (
     <Row>
       <RowFill>
@@ -45,30 +42,4 @@ export function TabHeader(props: TitleProps): ReactElement {
   );
 }
 
-interface StackHeaderProps extends TitleProps {
-  action?: ButtonAction;
-  onBack?(): void;
-}
-
-/** The header of a pushed screen: Back and an optional action, above the title. */
-export function StackHeader({
-  action,
-  onBack = goBack,
-  ...titleProps
-}: StackHeaderProps): ReactElement {
-  return (
-    <View style={styles.stackHeader}>
-      <Row style={styles.buttons}>
-        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-        {action && <TextButton {...action} />}
-      </Row>
-      <ScreenTitle {...titleProps} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  title: { gap: 2 },
-  stackHeader: { gap: SPACING.md },
-  buttons: { justifyContent: 'space-between' },
-});
+const styles = StyleSheet.create({ title: { gap: 2 } });

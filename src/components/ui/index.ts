@@ -19,6 +19,7 @@ export * from './Row';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './Sheet';
+export * from './StackScreen';
 export * from './Text';
 export * from './TextButton';
 export * from './TextField';

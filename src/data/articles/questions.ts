@@ -57,6 +57,30 @@ If you scrubbed all over, add an exfoliation in Habits. If you used a tan remove
 `,
   },
   {
+    id: 'face-and-body',
+    section: 'Questions',
+    icon: 'happy-outline',
+    title: 'Face, body or both?',
+    summary: 'Tawny follows one colour, so log one area.',
+    body: `
+Your label says whether your drops are for the face, the body or both, and how many each area can take. That always comes first.
+
+## Which count to log
+
+Tawny keeps one estimate of your colour. Choose the area that matters most to you, log the drops you use there, and judge the same area in your mirror checks.
+
+If you tan other areas from the same bottle, it will empty sooner than Tawny expects. Use **Adjust remaining** on the Bottle tab now and then.
+
+## On your face
+
+- Keep the mix away from your eyes and lips.
+- Blend thinly into your hairline, ears and neck.
+- Acids and retinoids may make your face fade faster than the rest of you.
+
+> New to drops? Patch test first, and start with a lighter depth. You can always add more tomorrow.
+`,
+  },
+  {
     id: 'patch-test',
     section: 'Questions',
     icon: 'bandage-outline',

@@ -12,8 +12,11 @@ import {
   selectDeliverySchedule,
   selectNightDate,
   selectReorderDate,
+  selectSubscription,
   useAppState,
 } from '../../state';
+
+const ORDER_ACTION = { label: 'Order a bottle', onPress: () => router.navigate('/subscription') };
 
 export function BottleScreen(): ReactElement {
   const { bottle, status } = useAppState(selectBottle);
@@ -21,6 +24,7 @@ export function BottleScreen(): ReactElement {
   const isDeliveryExpected = useAppState(
     (state) => selectDeliverySchedule(state) !== null || selectReorderDate(state) !== null,
   );
+  const hasSubscription = useAppState(selectSubscription) !== null;
   const overline = `Opened ${formatDayMonth(bottle.startNightDate, nightDate)}`;
   return (
     <Screen isTab header={<TabHeader overline={overline} title="Bottle" />} hero={<BottleHero />}>
@@ -52,6 +56,7 @@ export function BottleScreen(): ReactElement {
           tone="warning"
           title="Running low"
           message="Now’s a good time to order your next bottle."
+          action={hasSubscription ? ORDER_ACTION : undefined}
         />
       )}
       <DeliverySection />

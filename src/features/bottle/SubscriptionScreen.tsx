@@ -6,7 +6,7 @@ import { SignInCard } from './subscription/SignInCard';
 import { SubscriptionHero } from './subscription/SubscriptionHero';
 import { SubscriptionNotices } from './subscription/SubscriptionNotices';
 import { useSubscriptionRefresh } from './subscription/useSubscriptionRefresh';
-import { Screen, StackHeader, Text } from '../../components/ui';
+import { StackScreen, Text } from '../../components/ui';
 import { selectAccountEmail, selectSubscription, useAppState } from '../../state';
 
 export function SubscriptionScreen(): ReactElement {
@@ -14,16 +14,19 @@ export function SubscriptionScreen(): ReactElement {
   const subscription = useAppState(selectSubscription);
   useSubscriptionRefresh();
 
-  const header = <StackHeader overline="Deliveries" title="Subscription" />;
   if (accountEmail === null) {
     return (
-      <Screen header={header}>
+      <StackScreen overline="Deliveries" title="Subscription">
         <SignInCard />
-      </Screen>
+      </StackScreen>
     );
   }
   return (
-    <Screen header={header} hero={subscription && <SubscriptionHero subscription={subscription} />}>
+    <StackScreen
+      overline="Deliveries"
+      title="Subscription"
+      hero={subscription && <SubscriptionHero subscription={subscription} />}
+    >
       {subscription ? (
         <>
           <SubscriptionNotices subscription={subscription} />
@@ -35,6 +38,6 @@ export function SubscriptionScreen(): ReactElement {
       <Text variant="caption" tone="secondaryText" align="center">
         Signed in as {accountEmail}
       </Text>
-    </Screen>
+    </StackScreen>
   );
 }

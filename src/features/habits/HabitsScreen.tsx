@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AddHabitButtons } from './AddHabitButtons';
 import { HabitDay } from './HabitDay';
 import { HealthRow } from '../../components/HealthRow';
-import { EmptyState, ListGroup, ListRow, Screen, StackHeader } from '../../components/ui';
+import { EmptyState, ListGroup, ListRow, StackScreen } from '../../components/ui';
 import { createSelector, selectHabitsByDate, selectHealthStatus, useAppState } from '../../state';
 
 const selectHabitDays = createSelector([selectHabitsByDate], (eventsByDate) =>
@@ -15,8 +15,9 @@ export function HabitsScreen(): ReactElement {
   const days = useAppState(selectHabitDays);
   const healthStatus = useAppState(selectHealthStatus);
   return (
-    <Screen
-      header={<StackHeader overline="What fades it" title="Habits" />}
+    <StackScreen
+      overline="What fades it"
+      title="Habits"
       hero={<AddHabitButtons />}
       list={{
         data: days,
@@ -39,6 +40,6 @@ export function HabitsScreen(): ReactElement {
           message="Had a hot shower or a swim? Tap it above, and tonight’s count will allow for it."
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { HealthButtons } from './HealthButtons';
 import { HealthSummary } from './HealthSummary';
-import { ListGroup, ListRow, Notice, Screen, StackHeader } from '../../components/ui';
+import { ListGroup, ListRow, Notice, StackScreen } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
 import { selectHealthStatus, useAppState } from '../../state';
 
@@ -17,8 +17,9 @@ export function HealthScreen(): ReactElement {
   const { health } = useServices();
   const status = useAppState(selectHealthStatus);
   return (
-    <Screen
-      header={<StackHeader overline={health.storeName} title="Workouts" />}
+    <StackScreen
+      overline={health.storeName}
+      title="Workouts"
       hero={<HealthSummary status={status} />}
       footer={<HealthButtons status={status} />}
     >
@@ -47,6 +48,6 @@ export function HealthScreen(): ReactElement {
           subtitle="Disconnect in Tawny’s Settings, and the imported workouts go too."
         />
       </ListGroup>
-    </Screen>
+    </StackScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useHistoryDays } from './historyDays';
 import { getMonth } from './months';
 import { MonthSummaryCard } from './MonthSummaryCard';
 import { CHART_SCREEN_OPTIONS } from '../../components/LevelChart';
-import { Screen, StackHeader } from '../../components/ui';
+import { StackScreen } from '../../components/ui';
 import { selectNightDate, useAppState } from '../../state';
 
 export function HistoryScreen(): ReactElement {
@@ -20,18 +20,11 @@ export function HistoryScreen(): ReactElement {
   const selectedDay = days.find(({ date }) => date === selectedDate);
   const todayAction = { label: 'Today', onPress: () => setChosenDate(nightDate) };
   return (
-    <Screen
-      header={
-        <StackHeader
-          title="History"
-          action={month === getMonth(nightDate) ? undefined : todayAction}
-        />
-      }
-    >
+    <StackScreen title="History" action={month === getMonth(nightDate) ? undefined : todayAction}>
       <Stack.Screen options={CHART_SCREEN_OPTIONS} />
       <CalendarCard days={days} selectedDate={selectedDate} onSelect={setChosenDate} />
       {selectedDay && <DayCard day={selectedDay} />}
       <MonthSummaryCard month={month} days={days} />
-    </Screen>
+    </StackScreen>
   );
 }

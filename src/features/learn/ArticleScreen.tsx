@@ -6,7 +6,7 @@ import { ArticleBody } from './ArticleBody';
 import { ArticleCard } from './ArticleCard';
 import { getReadingMinutes } from './getReadingMinutes';
 import { SunNotice } from '../../components/SunNotice';
-import { Button, EmptyState, Screen, SectionTitle, StackHeader, Text } from '../../components/ui';
+import { Button, EmptyState, SectionTitle, StackScreen, Text } from '../../components/ui';
 import { SPACING } from '../../constants/layout';
 import { ARTICLES } from '../../data/articles';
 
@@ -18,10 +18,9 @@ export function ArticleScreen(): ReactElement {
   const { section, title, summary, body } = article;
   const nextArticle = ARTICLES[ARTICLES.indexOf(article) + 1];
   return (
-    <Screen
-      header={
-        <StackHeader overline={`${section} · ${getReadingMinutes(body)} min read`} title={title} />
-      }
+    <StackScreen
+      overline={`${section} · ${getReadingMinutes(body)} min read`}
+      title={title}
       hero={
         <Text tone="secondaryText" style={styles.summary}>
           {summary}
@@ -39,13 +38,13 @@ export function ArticleScreen(): ReactElement {
         </>
       )}
       <SunNotice />
-    </Screen>
+    </StackScreen>
   );
 }
 
 function MissingArticleScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader overline="Guides" title="Learn" />}>
+    <StackScreen overline="Guides" title="Learn">
       <EmptyState
         icon="book-outline"
         title="We can’t find that guide"
@@ -53,7 +52,7 @@ function MissingArticleScreen(): ReactElement {
       >
         <Button label="See all guides" onPress={() => router.dismissTo('/learn')} />
       </EmptyState>
-    </Screen>
+    </StackScreen>
   );
 }
 

@@ -8,9 +8,8 @@ import {
   DateTimeField,
   ListGroup,
   Notice,
-  Screen,
   SectionTitle,
-  StackHeader,
+  StackScreen,
 } from '../../components/ui';
 import { addDays, MAX_PLAN_DAYS, MIN_PLAN_DAYS, toDate, toLocalDate } from '../../engine';
 import { formatDate } from '../../format';
@@ -50,13 +49,10 @@ export function PlanEditorScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          overline="Your big day"
-          title={initialPlan ? 'Change your plan' : 'Plan to a date'}
-        />
-      }
+    <StackScreen
+      overline="Your big day"
+      title={initialPlan ? 'Change your plan' : 'Plan to a date'}
+
       footer={
         <Button
           label={initialPlan ? 'Save changes' : 'Create plan'}
@@ -88,6 +84,6 @@ export function PlanEditorScreen(): ReactElement {
       )}
       <SectionTitle>Depth on the day</SectionTitle>
       <DepthPicker value={targetDepth} onChange={setTargetDepth} />
-    </Screen>
+    </StackScreen>
   );
 }

@@ -63,7 +63,9 @@ describe('bottle', () => {
   test('is reported as sufficient', async () => {
     await renderNewPlan(6, 3);
 
-    expect(screen.getByText(/^Your bottle will last: \d+ of your 600 drops/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Your bottle will last: this uses \d+ of its 600 drops/),
+    ).toBeOnTheScreen();
   });
 
   test('is linked when it holds too few drops', async () => {

@@ -14,8 +14,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
-  Screen,
-  StackHeader,
+  StackScreen,
   TextButton,
 } from '../../components/ui';
 import { countDaysBetween, type LocalDate } from '../../engine';
@@ -41,7 +40,7 @@ function describeTiming({ phase, eventDate }: PlanSummary, nightDate: LocalDate)
 
 function EmptyPlanScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader overline="Your big day" title="Plan" />}>
+    <StackScreen overline="Your big day" title="Plan">
       <EmptyState
         icon="calendar-outline"
         title="No plan yet"
@@ -49,7 +48,7 @@ function EmptyPlanScreen(): ReactElement {
       >
         <Button label="Plan to a date" onPress={openEditor} />
       </EmptyState>
-    </Screen>
+    </StackScreen>
   );
 }
 
@@ -69,14 +68,11 @@ export function PlanScreen(): ReactElement {
   const { phase, eventDate, targetDepth } = plan;
   const isUpcoming = phase === 'upcoming';
   return (
-    <Screen
-      header={
-        <StackHeader
-          overline={`${describeTiming(plan, nightDate)} · Depth ${targetDepth}`}
-          title={formatDate(eventDate)}
-          action={phase === 'done' ? undefined : { label: 'Edit', onPress: openEditor }}
-        />
-      }
+    <StackScreen
+      overline={`${describeTiming(plan, nightDate)} · Depth ${targetDepth}`}
+      title={formatDate(eventDate)}
+      action={phase === 'done' ? undefined : { label: 'Edit', onPress: openEditor }}
+
       hero={
         isUpcoming ? (
           // The key returns the selection to the event when the range of dates changes.
@@ -112,6 +108,6 @@ export function PlanScreen(): ReactElement {
           onPress={() => runAction(cancelAndClose)}
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }

@@ -12,13 +12,13 @@ import { selectBottle, selectNightDate, useAppState, type AppState } from '../..
 const NEARBY_NIGHT_COUNT = 3;
 /** Nights that stay visible at the end of the plan. */
 const FINAL_NIGHT_COUNT = 7;
-const MIN_COLLAPSED_NIGHT_COUNT = 5;
+const MIN_COLLAPSED_NIGHT_COUNT = 3;
 
 function selectBottleText(state: AppState): string | undefined {
   const requiredDrops = selectRequiredDrops(state);
   const { remainingDrops } = selectBottle(state);
   if (requiredDrops === 0 || requiredDrops > remainingDrops) return undefined;
-  return `Your bottle will last: ${requiredDrops} of your ${formatCount(remainingDrops, 'drop')}`;
+  return `Your bottle will last: this uses ${requiredDrops} of its ${formatCount(remainingDrops, 'drop')}`;
 }
 
 function renderRows(nights: readonly ScheduleNight[]): ReactElement[] {
@@ -49,8 +49,8 @@ export function ScheduleCard(): ReactElement {
   const nightDate = useAppState(selectNightDate);
   const bottleText = useAppState(selectBottleText);
   const tonightIndex = nights.filter(({ date }) => date < nightDate).length;
-  const finalIndex = Math.max(0, nights.length - FINAL_NIGHT_COUNT);
-  const nearbyIndex = Math.min(finalIndex, Math.max(0, tonightIndex - NEARBY_NIGHT_COUNT));
+  const finalIndex = Math.max(tonightIndex, nights.length - FINAL_NIGHT_COUNT);
+  const nearbyIndex = Math.max(0, tonightIndex - NEARBY_NIGHT_COUNT);
   const laterIndex = Math.min(finalIndex, tonightIndex + NEARBY_NIGHT_COUNT + 1);
   return (
     <Card style={styles.card}>

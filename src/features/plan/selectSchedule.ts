@@ -1,4 +1,5 @@
-import { addDays, countDaysBetween, getPrepDates, type LocalDate } from '../../engine';
+import { addDays, countDaysBetween, type LocalDate } from '../../engine';
+import { describeKeyStep } from '../../format';
 import {
   createSelector,
   selectLogsByDate,
@@ -19,13 +20,6 @@ export interface ScheduleNight {
   note: string;
   /** `note` is a step that the user must not overlook. */
   isKeyStep: boolean;
-}
-
-function findKeyStep(plan: PlanSummary, date: LocalDate): string | null {
-  const { exfoliateDate, shaveDate } = getPrepDates(plan);
-  if (date === exfoliateDate) return date === shaveDate ? 'Exfoliate and shave' : 'Exfoliate today';
-  if (date === shaveDate) return 'Shave today';
-  return date === plan.nights.findLast(({ drops }) => drops > 0)?.date ? 'Last drops' : null;
 }
 
 function describeEffect(plan: PlanSummary, nightIndex: number, drops: number): string {
@@ -52,7 +46,7 @@ export const selectSchedule = createSelector(
           ? { ...night, status: 'missed', note: `${drops} planned` }
           : { ...night, note: 'Night off' };
       }
-      const keyStep = findKeyStep(plan, date);
+      const keyStep = describeKeyStep(plan, date);
       const note = keyStep ?? describeEffect(plan, countDaysBetween(nightDate, date), drops);
       return { ...night, note, isKeyStep: keyStep !== null };
     });

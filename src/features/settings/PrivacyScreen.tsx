@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PRIVACY_SECTIONS } from './privacySections';
-import { Card, IconTile, Row, RowFill, Screen, StackHeader, Text } from '../../components/ui';
+import { Card, IconTile, Row, RowFill, StackScreen, Text } from '../../components/ui';
 import { SPACING } from '../../constants/layout';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen
-      header={<StackHeader overline="Tawny’s policy" title="Privacy" />}
+    <StackScreen
+      overline="Tawny’s policy"
+      title="Privacy"
       hero={
         <Text tone="secondaryText" style={styles.summary}>
           Your tan is your business. We never see your log, and your workouts never leave this
@@ -31,7 +32,7 @@ export function PrivacyScreen(): ReactElement {
           ))}
         </Card>
       ))}
-    </Screen>
+    </StackScreen>
   );
 }
 

@@ -32,7 +32,7 @@ export function ReminderSettings(): ReactElement {
         <SwitchRow
           icon="notifications-outline"
           title="Nightly reminder"
-          subtitle="Skips nights logged in the app"
+          subtitle="Skips a night you’ve already logged"
           value={status !== 'off'}
           onChange={(isEnabled) => runAction(() => setReminderEnabled(isEnabled))}
         />

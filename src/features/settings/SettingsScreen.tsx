@@ -7,11 +7,11 @@ import { HealthSettings } from './HealthSettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SyncSettings } from './SyncSettings';
 import { TanSettings } from './TanSettings';
-import { Screen, StackHeader } from '../../components/ui';
+import { StackScreen } from '../../components/ui';
 
 export function SettingsScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader overline="Tawny" title="Settings" />}>
+    <StackScreen overline="Tawny" title="Settings">
       <TanSettings />
       <ReminderSettings />
       <AppearanceSettings />
@@ -19,6 +19,6 @@ export function SettingsScreen(): ReactElement {
       <HealthSettings />
       <AccountSettings />
       <DataSettings />
-    </Screen>
+    </StackScreen>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { useFormRequest } from './useFormRequest';
-import { Button, Screen, StackHeader, Text, TextButton } from '../../components/ui';
+import { Button, StackScreen, Text, TextButton } from '../../components/ui';
 import {
   hasErrorCode,
   isNetworkError,
@@ -56,8 +56,8 @@ export function CodeStep({ codeRequest, onChangeCodeRequest }: CodeStepProps): R
   }
 
   return (
-    <Screen
-      header={<StackHeader title="Check your email" />}
+    <StackScreen
+      title="Check your email"
       hero={
         <Text tone="secondaryText">
           {isSent
@@ -85,6 +85,6 @@ export function CodeStep({ codeRequest, onChangeCodeRequest }: CodeStepProps): R
           onPress={() => onChangeCodeRequest(null)}
         />
       </View>
-    </Screen>
+    </StackScreen>
   );
 }

@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormRequest } from './useFormRequest';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Screen,
-  StackHeader,
-  Text,
-  TextField,
-} from '../../components/ui';
+import { Button, ListGroup, ListRow, StackScreen, Text, TextField } from '../../components/ui';
 import { isNetworkError, useActions, type CodeRequest } from '../../state';
 
 interface EmailStepProps {
@@ -27,8 +19,8 @@ export function EmailStep({ email, onChangeEmail, onCodeRequested }: EmailStepPr
   }
 
   return (
-    <Screen
-      header={<StackHeader title="Sign in" />}
+    <StackScreen
+      title="Sign in"
       hero={<Text tone="secondaryText">Only needed for your deliveries.</Text>}
     >
       <TextField
@@ -71,6 +63,6 @@ export function EmailStep({ email, onChangeEmail, onCodeRequested }: EmailStepPr
           subtitle="It’s never sent to us"
         />
       </ListGroup>
-    </Screen>
+    </StackScreen>
   );
 }

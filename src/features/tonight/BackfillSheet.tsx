@@ -1,29 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { selectAdvisedDrops } from './selectAdvisedDrops';
 import { describeLog } from './useNightLogger';
 import { DropStepper } from '../../components/DropStepper';
 import { HABIT_ICONS } from '../../components/habitIcons';
 import { Button, Chip, EmptyState, goBack, Row, SectionTitle, Sheet } from '../../components/ui';
 import { HABIT_LABELS } from '../../constants/labels';
 import { SPACING } from '../../constants/layout';
-import {
-  computeTanState,
-  HABIT_TYPES,
-  recommendDrops,
-  type HabitType,
-  type LocalDate,
-} from '../../engine';
+import { HABIT_TYPES, type HabitType, type LocalDate } from '../../engine';
 import { formatDate } from '../../format';
 import { useActionRunner, type Confirmation } from '../../hooks/useActionRunner';
 import { useServices } from '../../services/ServicesContext';
-import {
-  selectBackfillDates,
-  selectTanHistory,
-  selectTargetDepth,
-  useActions,
-  useAppState,
-} from '../../state';
+import { selectBackfillDates, selectNightDate, useActions, useAppState } from '../../state';
 
 const COVERAGE_MESSAGES = {
   initialLevel: 'Saved. Your colour is unchanged: your starting estimate already includes it.',
@@ -55,13 +44,12 @@ function BackfillForm({ dates, initialDate }: BackfillFormProps): ReactElement {
   const { haptics } = useServices();
   const { backfillNight } = useActions();
   const runAction = useActionRunner();
-  const history = useAppState(selectTanHistory);
-  const targetDepth = useAppState(selectTargetDepth);
+  const tonight = useAppState(selectNightDate);
   const [nightDate, setNightDate] = useState(initialDate);
   const [habitTypes, setHabitTypes] = useState<HabitType[]>([]);
-  const [drops, setDrops] = useState(
-    () => recommendDrops(computeTanState(history, initialDate), targetDepth).drops,
-  );
+  const advisedDrops = useAppState((state) => selectAdvisedDrops(state, nightDate));
+  const [chosenDrops, setChosenDrops] = useState<number | null>(null);
+  const drops = chosenDrops ?? advisedDrops;
 
   function toggleHabit(type: HabitType): void {
     setHabitTypes(
@@ -77,7 +65,7 @@ function BackfillForm({ dates, initialDate }: BackfillFormProps): ReactElement {
     goBack();
     const message = coveredBy
       ? COVERAGE_MESSAGES[coveredBy]
-      : `${describeLog(drops)} for ${formatDate(nightDate, 'weekday')}`;
+      : describeLog({ nightDate, drops }, tonight);
     return { message, undo };
   }
 
@@ -104,7 +92,7 @@ function BackfillForm({ dates, initialDate }: BackfillFormProps): ReactElement {
           />
         ))}
       </Row>
-      <DropStepper drops={drops} onChange={setDrops} />
+      <DropStepper drops={drops} onChange={setChosenDrops} />
       <SectionTitle>Anything else that day?</SectionTitle>
       <Row gap={SPACING.sm} shouldWrap>
         {HABIT_TYPES.map((type) => (

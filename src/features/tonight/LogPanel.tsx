@@ -11,9 +11,8 @@ import { formatCount, formatDate } from '../../format';
 import { useActionRunner, type Confirmation } from '../../hooks/useActionRunner';
 import { selectTonight, useAppState } from '../../state';
 
-function getButtonLabel(drops: number, isLogged: boolean): string {
-  const amount = drops === 0 ? 'a rest night' : formatCount(drops, 'drop');
-  return isLogged ? `Change to ${amount}` : `Log ${amount}`;
+function describeAmount(drops: number): string {
+  return drops === 0 ? 'a rest night' : formatCount(drops, 'drop');
 }
 
 export function LogPanel(): ReactElement {
@@ -24,6 +23,10 @@ export function LogPanel(): ReactElement {
   const [draftDrops, setDraftDrops] = useState<number | null>(null);
   const currentDrops = log?.drops ?? recommendation.drops;
   const drops = draftDrops ?? currentDrops;
+  const isSaved = drops === log?.drops;
+  const deviationText = isSaved
+    ? 'Tomorrow’s count will allow for this'
+    : `We suggest ${describeAmount(recommendation.drops)}`;
 
   async function saveDrops(): Promise<Confirmation | void> {
     const confirmation = await logNight(nightDate, drops);
@@ -38,11 +41,9 @@ export function LogPanel(): ReactElement {
         onChange={(value) => setDraftDrops(value === currentDrops ? null : value)}
       />
       <Text tone="secondaryText" align="center" style={styles.reason}>
-        {drops === recommendation.drops
-          ? reasonText
-          : `Your own count. We suggest ${formatCount(recommendation.drops, 'drop')}.`}
+        {drops === recommendation.drops ? reasonText : deviationText}
       </Text>
-      {drops === log?.drops ? (
+      {isSaved ? (
         <Row gap={SPACING.sm} style={styles.loggedStatus}>
           <Icon name="checkmark-circle" />
           <Text variant="bodyStrong" style={styles.loggedLabel}>
@@ -52,7 +53,7 @@ export function LogPanel(): ReactElement {
       ) : (
         <Button
           variant="gold"
-          label={getButtonLabel(drops, log !== null)}
+          label={`${log ? 'Change to' : 'Log'} ${describeAmount(drops)}`}
           onPress={() => runAction(saveDrops)}
         />
       )}

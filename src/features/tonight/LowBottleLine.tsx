@@ -5,12 +5,16 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { SPACING } from '../../constants/layout';
 import { formatCount } from '../../format';
-import { selectBottle, useAppState, type AppState } from '../../state';
+import { selectBottle, selectTonight, useAppState, type AppState } from '../../state';
 
 function selectLowBottleMessage(state: AppState): string | null {
-  const { status, daysToEmpty } = selectBottle(state);
-  if (status === 'ok') return null;
+  const { status, remainingDrops, daysToEmpty } = selectBottle(state);
+  const { log, recommendation } = selectTonight(state);
   if (status === 'empty') return 'Your bottle is empty';
+  if (!log && remainingDrops < recommendation.drops) {
+    return `About ${formatCount(remainingDrops, 'drop')} left, not enough for tonight`;
+  }
+  if (status === 'ok') return null;
   return daysToEmpty
     ? `About ${formatCount(daysToEmpty, 'day')} left in your bottle`
     : 'Your bottle is nearly empty';

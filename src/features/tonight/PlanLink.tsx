@@ -4,20 +4,41 @@ import type { ReactElement } from 'react';
 import { ListGroup, ListRow } from '../../components/ui';
 import { DEPTH_NAMES } from '../../constants/labels';
 import { countDaysBetween, type LocalDate } from '../../engine';
-import { formatCount, formatDate, formatLevel } from '../../format';
-import { selectNightDate, selectResolvedPlan, useAppState, type PlanSummary } from '../../state';
+import { describeKeyStep, formatDate, formatLevel } from '../../format';
+import {
+  selectNightDate,
+  selectResolvedPlan,
+  useAppState,
+  type AppState,
+  type PlanSummary,
+} from '../../state';
 
-function describePlan(plan: PlanSummary, nightDate: LocalDate): string {
-  if (plan.phase === 'done') return 'Finished. You’re back to your everyday colour.';
-  if (plan.phase === 'eventDay') return 'Today’s the day';
+/** How long after its event a finished plan stays on Tonight. */
+const DONE_PLAN_DAYS = 2;
+
+export function selectRecentPlan(state: AppState): PlanSummary | null {
+  const plan = selectResolvedPlan(state);
+  return plan && countDaysBetween(plan.eventDate, state.nightDate) <= DONE_PLAN_DAYS ? plan : null;
+}
+
+function describeOutlook(plan: PlanSummary, nightDate: LocalDate): string {
   if (!plan.isReachable)
     return `Target not reachable; peak will be ${formatLevel(plan.eventLevel)}`;
   if (plan.hasRebuildNotice) return 'Updated to keep you on track';
-  return `${DEPTH_NAMES[plan.targetDepth]} in ${formatCount(countDaysBetween(nightDate, plan.eventDate), 'day')}`;
+  const dayCount = countDaysBetween(nightDate, plan.eventDate);
+  return `${DEPTH_NAMES[plan.targetDepth]} ${dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`}`;
+}
+
+function describePlan(plan: PlanSummary, nightDate: LocalDate): string {
+  if (plan.phase === 'done') return 'Finished. You’re back to your everyday counts.';
+  if (plan.phase === 'eventDay') return 'Today’s the day';
+  return [describeKeyStep(plan, nightDate), describeOutlook(plan, nightDate)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function PlanLink(): ReactElement {
-  const plan = useAppState(selectResolvedPlan);
+  const plan = useAppState(selectRecentPlan);
   const nightDate = useAppState(selectNightDate);
   return (
     <ListGroup>

@@ -8,7 +8,12 @@ import {
   renderOnboardedApp,
   resumeApp,
 } from '../../../test/renderApp';
-import { selectBottle, selectHabitEvents, selectNightLogs } from '../../state';
+import {
+  selectBottle,
+  selectHabitEvents,
+  selectNightLogs,
+  selectReminderStatus,
+} from '../../state';
 
 async function renderAfterNights(dropCounts: (number | null)[], input = {}) {
   const store = await createOnboardedStore(input);
@@ -171,11 +176,37 @@ describe('prompts', () => {
   test.each([
     ['after seven logged nights', false, [8, 1, 1, 1, 1, 1, 1]],
     ['after eight logged nights', true, [8, 1, 1, 1, 1, 1, 1, 1]],
-    ['after a break', true, [8, null, null, null, null]],
   ])('offers a mirror check %s: %s', async (_, isExpected, dropCounts) => {
     await renderAfterNights(dropCounts);
 
     expect(screen.queryByText('How does your colour look?') !== null).toBe(isExpected);
+  });
+
+  test('offers a mirror check in place of Back-fill after a break', async () => {
+    await renderAfterNights([8, null, null, null, null]);
+
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+    expect(screen.queryByText(/Last night isn’t logged/)).toBeNull();
+  });
+
+  test('does not report an unlogged rest night as missed', async () => {
+    await renderAfterNights([null], { targetDepth: 2, initialLevel: 3 });
+
+    expect(screen.queryByText(/Last night isn’t logged/)).toBeNull();
+  });
+
+  test('offers a reminder after the first log', async () => {
+    const app = await renderOnboardedApp();
+    await pressControl('Log 8 drops');
+    await pressControl('Remind me each night at 21:00');
+
+    expect(app.select(selectReminderStatus)).toBe('on');
+  });
+
+  test('warns when the bottle holds fewer drops than the count', async () => {
+    await renderOnboardedApp({ capacityDrops: 4 });
+
+    expect(screen.getByText('About 4 drops left, not enough for tonight')).toBeOnTheScreen();
   });
 
   test('shows the days left in a low bottle', async () => {

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 
 import { LogPanel } from './LogPanel';
 import { LowBottleLine } from './LowBottleLine';
-import { MirrorCheckNotice } from './MirrorCheckNotice';
-import { MissedNightNotice } from './MissedNightNotice';
 import { NightStripCard } from './NightStripCard';
-import { PlanLink } from './PlanLink';
+import { PlanLink, selectRecentPlan } from './PlanLink';
 import { PrepCard } from './PrepCard';
+import { PromptNotice } from './PromptNotice';
 import { Screen, TabHeader } from '../../components/ui';
 import { formatDate } from '../../format';
-import { selectNightDate, selectResolvedPlan, useAppState } from '../../state';
+import { selectNightDate, useAppState } from '../../state';
 
 export function TonightScreen(): ReactElement {
   const nightDate = useAppState(selectNightDate);
-  const hasPlan = useAppState((state) => selectResolvedPlan(state) !== null);
+  const hasPlan = useAppState((state) => selectRecentPlan(state) !== null);
   return (
     // The key discards an unsaved count when the night rolls over.
     <Screen
@@ -23,9 +22,8 @@ export function TonightScreen(): ReactElement {
     >
       <LowBottleLine />
       {hasPlan && <PlanLink />}
-      <MissedNightNotice />
+      <PromptNotice />
       <NightStripCard />
-      <MirrorCheckNotice />
       <PrepCard />
       {!hasPlan && <PlanLink />}
     </Screen>

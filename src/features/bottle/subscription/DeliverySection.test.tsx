@@ -71,3 +71,11 @@ test('disables the offered action while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Skip this delivery' })).toBeDisabled();
 });
+
+test('stops calling a delivery too late once an extra bottle is ordered', async () => {
+  await renderWithSupply(5);
+  await pressControl('Reorder now');
+
+  expect(screen.getByText(/extra bottle should cover the gap/)).toBeOnTheScreen();
+  expect(screen.queryByText('Too late')).toBeNull();
+});

@@ -14,6 +14,7 @@ import {
   selectBottle,
   selectCanChangeSubscription,
   selectNightDate,
+  selectReorderDate,
   selectRunningAction,
   selectSuggestedAction,
   useAppState,
@@ -27,13 +28,14 @@ const MATCH_BADGES: Record<DeliveryMatchStatus, ComponentProps<typeof Badge>> = 
   tooLate: { label: 'Too late', icon: 'alert-circle-outline', tone: 'error' },
 };
 
-function describeMatch(match: DeliveryMatch | null): string {
+function describeMatch(match: DeliveryMatch | null, remainingDrops: number): string {
+  if (remainingDrops === 0) return 'This bottle is already empty.';
   if (!match) return 'After a few nights of drops, you’ll see whether this date suits your pace.';
   if (match.daysWithoutDrops > 0) {
     return `This bottle runs out about ${formatCount(match.daysWithoutDrops, 'day')} before it arrives.`;
   }
   if (match.daysLeftAtDelivery === 0) return 'It arrives just as this bottle runs out.';
-  return `You’ll still have about ${formatCount(match.daysLeftAtDelivery, 'day')} of drops when it arrives.`;
+  return `At your pace of the last two weeks, you’ll still have about ${formatCount(match.daysLeftAtDelivery, 'day')} of drops when it arrives.`;
 }
 
 interface NextDeliveryCardProps {
@@ -43,13 +45,15 @@ interface NextDeliveryCardProps {
 
 export function NextDeliveryCard({ subscription, schedule }: NextDeliveryCardProps): ReactElement {
   const today = useAppState(selectNightDate);
-  const { daysToEmpty } = useAppState(selectBottle);
+  const { daysToEmpty, remainingDrops } = useAppState(selectBottle);
+  const hasReordered = useAppState(selectReorderDate) !== null;
   const action = useAppState(selectSuggestedAction);
   const runningAction = useAppState(selectRunningAction);
   const canChange = useAppState(selectCanChangeSubscription);
   const changeSubscription = useSubscriptionChanger(subscription);
   const openWebAccount = useWebAccountOpener();
   const { date, match } = schedule.next;
+  const isGapCovered = hasReordered && match?.status === 'tooLate';
   const isSkipTooLate = action === 'skip' && schedule.following.match?.status === 'tooLate';
 
   return (
@@ -61,13 +65,14 @@ export function NextDeliveryCard({ subscription, schedule }: NextDeliveryCardPro
           </Text>
           <Text variant="heading">{formatDeliveryDate(date, today)}</Text>
         </View>
-        {match && <Badge {...MATCH_BADGES[match.status]} />}
+        {match && !isGapCovered && <Badge {...MATCH_BADGES[match.status]} />}
       </Row>
       {match && daysToEmpty !== null && (
         <DeliveryTimeline daysToDelivery={match.daysToDelivery} daysToEmpty={daysToEmpty} />
       )}
       <Text tone="secondaryText">
-        {describeMatch(match)}
+        {describeMatch(match, remainingDrops)}
+        {isGapCovered && ' Your extra bottle should cover the gap.'}
         {isSkipTooLate && ' That won’t last until the one after.'}
       </Text>
       {action && (
