@@ -1,8 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const SHIPPED_FILES = ['src/**/*.{ts,tsx}', 'app/**/*.{ts,tsx}', 'index.ts'];
