@@ -23,6 +23,8 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout';
 const TOAST_CLEARANCE = 76;
 /** The extent of a `list` that stays mounted, in viewport heights. */
 const LIST_WINDOW_SIZE = 5;
+/** Enough items to fill the first viewport beneath a header. */
+const INITIAL_LIST_ITEM_COUNT = 4;
 
 export interface ScreenProps<Item> extends PropsWithChildren {
   header: ReactNode;
@@ -101,6 +103,7 @@ export function Screen<Item>({
             {...list}
             ListHeaderComponent={content}
             CellRendererComponentStyle={styles.listItem}
+            initialNumToRender={INITIAL_LIST_ITEM_COUNT}
             windowSize={LIST_WINDOW_SIZE}
           />
         ) : (
