@@ -26,8 +26,8 @@ describe('schedule', () => {
   test('says when to exfoliate and shave', async () => {
     await renderNewPlan(6, 3);
 
-    expect(screen.getByLabelText(/^Saturday 12 June: .* Exfoliate/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Sunday 13 June: .* Shave/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Saturday 12 June: .* Exfoliate$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Sunday 13 June: .* Shave$/)).toBeOnTheScreen();
   });
 
   test('ends with a rest night', async () => {

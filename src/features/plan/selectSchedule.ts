@@ -46,7 +46,7 @@ export const selectSchedule = createSelector(
           ? { ...night, status: 'missed', note: `${drops} planned` }
           : { ...night, note: 'Night off' };
       }
-      const keyStep = describeKeyStep(plan, date);
+      const keyStep = describeKeyStep(plan, date, nightDate);
       const note = keyStep ?? describeEffect(plan, countDaysBetween(nightDate, date), drops);
       return { ...night, note, isKeyStep: keyStep !== null };
     });

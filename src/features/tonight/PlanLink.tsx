@@ -32,7 +32,7 @@ function describeOutlook(plan: PlanSummary, nightDate: LocalDate): string {
 function describePlan(plan: PlanSummary, nightDate: LocalDate): string {
   if (plan.phase === 'done') return 'Finished. You’re back to your everyday counts.';
   if (plan.phase === 'eventDay') return 'Today’s the day';
-  return [describeKeyStep(plan, nightDate), describeOutlook(plan, nightDate)]
+  return [describeKeyStep(plan, nightDate, nightDate), describeOutlook(plan, nightDate)]
     .filter(Boolean)
     .join(' · ');
 }
