@@ -1,3 +1,6 @@
+// The widget library calls components outside React, where React Compiler's cache hook throws.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
