@@ -11,9 +11,10 @@ const MAX_FITTED_CHECKS = 26;
 /** A check says nothing about the drops when they account for less level than this. */
 const MIN_APPLIED_LEVEL = 0.01;
 
-/** Oldest first. */
+/** Oldest first. A reset later than `nightDate` is ignored, so it does not change the past. */
 export function listEligibleCheckDates(history: TanHistory, nightDate: LocalDate): LocalDate[] {
-  const resetDate = history.responseResetDate ?? '';
+  const { responseResetDate } = history;
+  const resetDate = responseResetDate && responseResetDate <= nightDate ? responseResetDate : '';
   return history.levelChecks
     .filter(({ date, isExternal }) => !isExternal && date > resetDate && date <= nightDate)
     .map(({ date }) => date)

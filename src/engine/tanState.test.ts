@@ -91,6 +91,23 @@ describe('computeLevelSeries', () => {
     );
   });
 
+  describe('with a reset of the response factor on day 5', () => {
+    const history = createHistory({
+      nightLogs: createLogs([8, 2, 2, 2, 2, 2, 2]),
+      levelChecks: [{ date: getDate(2), level: 1 }],
+    });
+    const resetHistory = { ...history, responseResetDate: getDate(5) };
+    const levels = computeLevelSeries(resetHistory, getDate(0), getDate(7), getDate(7));
+
+    it('keeps the earlier levels', () => {
+      expect(levels[4]).toBe(createState(history, 4).level);
+    });
+
+    it('uses a factor of 1 from that day', () => {
+      expect(levels[5]).toBeCloseTo(computeReferenceLevel(history, getDate(5), 1), 12);
+    });
+  });
+
   it('ends on the current level when the range extends into the future', () => {
     assertProperty(
       fc.property(createHistoryArbitrary(30), (history) => {

@@ -46,14 +46,17 @@ export function computeLevelSeries(
 ): number[] {
   const history = trimHistory(fullHistory, findFirstInputDate(fullHistory, firstDate));
   const endDate = lastDate < nightDate ? lastDate : nightDate;
-  const checkDates = history.levelChecks
-    .map(({ date }) => date)
+  // The factor changes only on the date of a check or of the reset.
+  const changeDates = [
+    ...history.levelChecks.map(({ date }) => date),
+    history.responseResetDate ?? '',
+  ]
     .filter((date) => date > firstDate && date <= endDate)
     .sort();
-  // The factor changes only on the date of a check.
-  return [firstDate, ...checkDates].flatMap((segmentStart, index) => {
-    const nextCheckDate = checkDates[index];
-    const segmentEnd = nextCheckDate ? addDays(nextCheckDate, -1) : endDate;
+  const segmentStarts = [firstDate, ...new Set(changeDates)];
+  return segmentStarts.flatMap((segmentStart, index) => {
+    const nextStart = segmentStarts[index + 1];
+    const segmentEnd = nextStart ? addDays(nextStart, -1) : endDate;
     const { responseFactor } = fitResponseFactor(history, segmentStart);
     return replayHistory(history, segmentStart, segmentEnd, responseFactor).map(
       ({ level }) => level,
