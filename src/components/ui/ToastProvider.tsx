@@ -8,9 +8,9 @@ import {
   type ReactElement,
   type SetStateAction,
 } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { ButtonAction } from './TextButton';
-import { useAnnouncement } from './useAnnouncement';
 
 const ACTION_TIMEOUT_MS = 10_000;
 const MESSAGE_TIMEOUT_MS = 5_000;
@@ -29,16 +29,14 @@ const ToastSetterContext = createContext<ToastSetter | null>(null);
 /** Holds the one visible toast, so that it outlives the sheet or screen that showed it. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(
-    toast?.action ? `${toast.message}. ${toast.action.label} available.` : toast?.message,
-  );
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(
-      () => setToast(null),
-      toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} available.` : message,
     );
+    const timer = setTimeout(() => setToast(null), action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeHealthService } from '../../../dev/FakeHealthService';
 import { createSampleRecords } from '../../../dev/sampleHistory';
@@ -37,6 +38,15 @@ describe('adding', () => {
     await pressControl(name);
 
     expect(app.select(selectHabitEvents)).toMatchObject([{ date: TONIGHT, type }]);
+  });
+
+  test('announces Undo again for a repeated tap', async () => {
+    await renderHabits();
+    await pressControl('Add swim');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await pressControl('Add swim');
+
+    expect(announce).toHaveBeenCalledWith('Swim added for today. Undo available.');
   });
 
   test('counts repeated taps on the button', async () => {
