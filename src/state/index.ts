@@ -1,7 +1,7 @@
 export * from './account/accountSelectors';
 export { hasErrorCode, isNetworkError } from './account/RequestError';
 export { type CodeRequest, parseSignInCode, SIGN_IN_CODE_LENGTH } from './account/signInActions';
-export type { BackfillInput, BackfillResult, LogTap } from './actions/nights';
+export type { LogTap } from './actions/nights';
 export type { PlanInput } from './actions/plans';
 export type { OnboardingInput } from './actions/profile';
 export type { BackupPreview, PickedBackup } from './backup/backupActions';
@@ -30,20 +30,15 @@ export {
 } from './records/schemas';
 export {
   DEFAULT_REMINDER_TIME,
-  type ReminderStatus,
   selectReminderStatus,
   selectReminderTime,
 } from './reminders/reminderActions';
 export { type BottleSummary, selectBottle } from './selectors/bottle';
 export { createSelector } from './selectors/createSelector';
 export * from './selectors/history';
-export {
-  type PlanPhase,
-  type PlanSummary,
-  selectActivePlan,
-  selectResolvedPlan,
-} from './selectors/plan';
+export { type PlanSummary, selectActivePlan, selectResolvedPlan } from './selectors/plan';
 export * from './selectors/profile';
+export { selectRecommendedDrops } from './selectors/selectRecommendedDrops';
 export { selectTonight, type Tonight } from './selectors/tonight';
 export type { Undo } from './store/actionContext';
 export type { AppState } from './store/appState';

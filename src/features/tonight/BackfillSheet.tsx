@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { selectAdvisedDrops } from './selectAdvisedDrops';
 import { describeLog } from './useNightLogger';
 import { DropStepper } from '../../components/DropStepper';
 import { HABIT_ICONS } from '../../components/habitIcons';
@@ -12,7 +11,13 @@ import { HABIT_TYPES, type HabitType, type LocalDate } from '../../engine';
 import { formatDate } from '../../format';
 import { useActionRunner, type Confirmation } from '../../hooks/useActionRunner';
 import { useServices } from '../../services/ServicesContext';
-import { selectBackfillDates, selectNightDate, useActions, useAppState } from '../../state';
+import {
+  selectBackfillDates,
+  selectNightDate,
+  selectRecommendedDrops,
+  useActions,
+  useAppState,
+} from '../../state';
 
 const COVERAGE_MESSAGES = {
   initialLevel: 'Saved. Your colour is unchanged: your starting estimate already includes it.',
@@ -47,9 +52,9 @@ function BackfillForm({ dates, initialDate }: BackfillFormProps): ReactElement {
   const tonight = useAppState(selectNightDate);
   const [nightDate, setNightDate] = useState(initialDate);
   const [habitTypes, setHabitTypes] = useState<HabitType[]>([]);
-  const advisedDrops = useAppState((state) => selectAdvisedDrops(state, nightDate));
+  const recommendedDrops = useAppState((state) => selectRecommendedDrops(state, nightDate));
   const [chosenDrops, setChosenDrops] = useState<number | null>(null);
-  const drops = chosenDrops ?? advisedDrops;
+  const drops = chosenDrops ?? recommendedDrops;
 
   function toggleHabit(type: HabitType): void {
     setHabitTypes(

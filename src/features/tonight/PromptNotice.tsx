@@ -56,7 +56,7 @@ function FirstLogNotice(): ReactElement {
     <Notice
       icon="sparkles-outline"
       title="What happens next"
-      message="About half the colour shows by morning and the rest a day later, so expect a smaller count tomorrow."
+      message="About half the colour shows by morning and the rest a day later. Tomorrow’s count allows for that."
       action={reminderActions[reminderStatus]}
     />
   );

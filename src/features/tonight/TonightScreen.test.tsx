@@ -195,6 +195,22 @@ describe('prompts', () => {
     expect(screen.queryByText(/Last night isn’t logged/)).toBeNull();
   });
 
+  test('does not count unlogged rest nights as a break', async () => {
+    await renderAfterNights([null, null, null, null, null], { targetDepth: 2, initialLevel: 3 });
+
+    expect(screen.getByText(/Last night isn’t logged/)).toBeOnTheScreen();
+  });
+
+  test('offers Back-fill for a night missed after a break and a mirror check', async () => {
+    const store = await createOnboardedStore();
+    await logNights(store, [8, null, null, null, null]);
+    await store.actions.saveLevelCheck({ date: '2027-06-15', level: 1, isExternal: false });
+    await logNights(store, [null]);
+    await renderApp(store.services);
+
+    expect(screen.getByText(/Last night isn’t logged/)).toBeOnTheScreen();
+  });
+
   test('offers a reminder after the first log', async () => {
     const app = await renderOnboardedApp();
     await pressControl('Log 8 drops');

@@ -1,9 +1,14 @@
-import { selectAdvisedDrops } from './selectAdvisedDrops';
 import { addDays, countDaysBetween, listDates } from '../../engine';
-import { selectLevelChecks, selectLog, selectProfile, type AppState } from '../../state';
+import {
+  selectLevelChecks,
+  selectLog,
+  selectProfile,
+  selectRecommendedDrops,
+  type AppState,
+} from '../../state';
 
 const CHECK_INTERVAL_DAYS = 7;
-/** This many consecutive nights without a log are a break. */
+/** This many consecutive missed nights are a break. */
 const BREAK_NIGHT_COUNT = 4;
 
 export type Prompt = 'firstLog' | 'afterBreak' | 'missedNight' | 'checkDue';
@@ -14,31 +19,26 @@ function selectDaysSinceCheck(state: AppState): number {
   return countDaysBetween(lastCheckDate, state.nightDate);
 }
 
-function selectIsAfterBreak(state: AppState): boolean {
-  const dates = listDates(addDays(state.nightDate, -BREAK_NIGHT_COUNT), BREAK_NIGHT_COUNT);
+/** Whether the previous `nightCount` nights were all missed. An unlogged rest night is not. */
+function selectAreNightsMissed(state: AppState, nightCount: number): boolean {
   const { startDate } = selectProfile(state);
-  return dates.every((date) => date >= startDate && !selectLog(state, date));
-}
-
-/** An unlogged rest night is not missed. */
-function selectIsLastNightMissed(state: AppState): boolean {
-  const date = addDays(state.nightDate, -1);
-  return (
-    date >= selectProfile(state).startDate &&
-    !selectLog(state, date) &&
-    selectAdvisedDrops(state, date) > 0
+  return listDates(addDays(state.nightDate, -nightCount), nightCount).every(
+    (date) =>
+      date >= startDate && !selectLog(state, date) && selectRecommendedDrops(state, date) > 0,
   );
 }
 
-/** The one thing worth asking or telling the user tonight, beside the count. */
+/** The prompt with the highest priority. Tonight shows at most one. */
 export function selectPrompt(state: AppState): Prompt | null {
   const log = selectLog(state, state.nightDate);
   if (log?.drops && state.nightDate === selectProfile(state).startDate) return 'firstLog';
 
   const daysSinceCheck = selectDaysSinceCheck(state);
-  if (!log && selectIsLastNightMissed(state)) {
-    if (!selectIsAfterBreak(state)) return 'missedNight';
-    if (daysSinceCheck >= BREAK_NIGHT_COUNT) return 'afterBreak';
+  if (!log && selectAreNightsMissed(state, 1)) {
+    const isAfterBreak = selectAreNightsMissed(state, BREAK_NIGHT_COUNT);
+    if (isAfterBreak && daysSinceCheck >= BREAK_NIGHT_COUNT) return 'afterBreak';
+    const isBreakChecked = isAfterBreak && daysSinceCheck === 0;
+    return isBreakChecked ? null : 'missedNight';
   }
   return daysSinceCheck > CHECK_INTERVAL_DAYS ? 'checkDue' : null;
 }

@@ -158,6 +158,15 @@ describe('the Log action', () => {
     expect(app.select(selectNightLogs)[1]).toMatchObject({ nightDate: '2027-06-11', drops });
   });
 
+  it('ignores a plan made after the night', async () => {
+    await app.resume('2027-06-11T07:00');
+    await app.actions.savePlan({ eventDate: '2027-06-18', targetDepth: 3 });
+
+    await tapLogAction(TONIGHT, '2027-06-11T07:05');
+
+    expect(app.select(selectNightLogs)).toMatchObject([{ nightDate: TONIGHT, drops: 8 }]);
+  });
+
   it('never replaces a log', async () => {
     await app.actions.logNight(TONIGHT, 3);
     await tapLogAction(TONIGHT, '2027-06-10T22:00');
