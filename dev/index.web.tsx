@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { DialogHost } from './browser/browserDialog';
 import { createBrowserServices } from './browser/createBrowserServices';
-import { createStandInSections } from './browser/createStandInSections';
+import { createFakeServiceSections } from './browser/createFakeServiceSections';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { createClockSection, createHistorySection } from './menu/commands';
 import { createMenuWrapper } from './menu/DevMenu';
@@ -15,7 +15,7 @@ const services = createBrowserServices();
 const MenuWrapper = createMenuWrapper([
   createHistorySection(services),
   createClockSection(services.clock),
-  ...createStandInSections(services),
+  ...createFakeServiceSections(services),
 ]);
 
 function PreviewWrapper({ children }: PropsWithChildren): ReactElement {

@@ -14,14 +14,9 @@ import {
 } from '../src/engine';
 import { summarizeHabits } from '../src/engine/habits';
 import { advanceDay } from '../src/engine/level';
-import type { KeyValueStorage } from '../src/services/storage';
-import { Repository } from '../src/state/persistence/Repository';
 import { createInitialBottle } from '../src/state/records/createInitialBottle';
-import { createDeviceId } from '../src/state/records/deviceState';
-import { markRestored } from '../src/state/records/merge';
 import {
   createEmptyRecords,
-  type HealthEvent,
   PREP_ITEMS,
   type PrepItem,
   type Profile,
@@ -114,20 +109,4 @@ export function createSampleRecords(
     });
   }
   return records;
-}
-
-/**
- * Replaces the stored records. They outlive an earlier delete-all, as an import does. A running
- * store shows them after `actions.reloadData()`.
- */
-export async function writeRecords(
-  storage: KeyValueStorage,
-  records: SyncedRecords,
-  healthEvents: HealthEvent[] = [],
-): Promise<void> {
-  const repository = new Repository(storage);
-  const deviceId = createDeviceId(new Date(), Math.random().toString(36).slice(2));
-  const { data } = await repository.loadData(deviceId);
-  const restoredRecords = markRestored(records, data.records.resetAt);
-  await repository.saveData(data, { ...data, records: restoredRecords, healthEvents });
 }

@@ -1,5 +1,5 @@
 import { createTestServices, type TestServices } from './createTestServices';
-import { writeRecords } from '../dev/sampleHistory';
+import { writeRecords } from '../dev/writeRecords';
 import {
   type AppState,
   type AppStore,

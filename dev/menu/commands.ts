@@ -4,7 +4,8 @@ import { getNightDate } from '../../src/engine';
 import type { Services } from '../../src/services/types';
 import type { AppActions } from '../../src/state';
 import type { AdjustableClock } from '../AdjustableClock';
-import { createSampleRecords, writeRecords } from '../sampleHistory';
+import { createSampleRecords } from '../sampleHistory';
+import { writeRecords } from '../writeRecords';
 
 /** A command that returns a string has it shown in a toast. */
 export type DevCommand = (actions: AppActions) => unknown;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createOnboardedStore, createTestStore } from '../../test/createTestStore';
 import { TEST_CODE } from '../../test/fakes/FakeAuthService';
-import { exportText } from '../../test/state/devices';
+import { exportText } from '../../test/state/backup';
 import {
   createSampleStore,
   findVisibleText,

@@ -60,7 +60,12 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the database %s', (fileName) => 
     expect(body).toMatchObject({ subscriptionId: 'sub-1', nextDelivery: '2027-07-20' });
   });
 
-  it('accepts its pending code and resumes its paused subscription', async () => {
+  it('accepts its pending code', async () => {
+    const server = await startFixtureServer();
+    expect((await server.verifyCode(FIXTURE_CODE, 'bea@example.com')).status).toBe(200);
+  });
+
+  it('resumes its paused subscription', async () => {
     const server = await startFixtureServer();
     const { body } = await server.verifyCode(FIXTURE_CODE, 'bea@example.com');
     expect((await server.postAction(body.token, 'resume')).body.nextDelivery).toBe('2027-06-20');

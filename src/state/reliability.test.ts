@@ -98,13 +98,13 @@ const stepArbitrary: fc.Arbitrary<Step<Scenario>> = fc.oneof(
   },
 );
 
-function listFigures({ select }: TestStore): number[] {
+function listDerivedValues({ select }: TestStore): number[] {
   const { level, pendingLevel, fadeRate, responseFactor } = select(selectTanState);
-  const { remainingDrops, remainingShare, usageRate, daysToEmpty } = select(selectBottle);
+  const { remainingDrops, remainingFraction, usageRate, daysToEmpty } = select(selectBottle);
   const plan = select(selectResolvedPlan);
   return [
     [level, pendingLevel, fadeRate, responseFactor, select(selectTonight).recommendation.drops],
-    [remainingDrops, remainingShare, usageRate ?? 0, daysToEmpty ?? 0],
+    [remainingDrops, remainingFraction, usageRate ?? 0, daysToEmpty ?? 0],
     plan ? [plan.eventLevel, ...plan.levels, ...plan.nights.map((night) => night.drops)] : [],
   ].flat();
 }
@@ -119,7 +119,7 @@ it('keeps every confirmed log and valid figures through restarts, failed writes 
       for (const step of steps) {
         await runStep(step, scenario);
         expect(getDropsByDate(scenario.store)).toEqual(scenario.confirmedDrops);
-        const figures = listFigures(scenario.store);
+        const figures = listDerivedValues(scenario.store);
         expect(figures.filter((figure) => !Number.isFinite(figure) || figure < 0)).toEqual([]);
       }
       await restartStore(scenario);

@@ -7,7 +7,7 @@ import { FakeStorage } from '../../test/fakes/FakeStorage';
 import backupSample from '../../test/fixtures/backup-v1.json';
 import cloudSample from '../../test/fixtures/cloud-v1.json';
 import deviceSample from '../../test/fixtures/device-v1.json';
-import { importText } from '../../test/state/devices';
+import { importText } from '../../test/state/backup';
 import {
   getDropsByDate,
   getRecords,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Closes the current screen or sheet. One that a link opened has no history, so it goes home. */
+/** Closes the current screen or sheet. Without a history, as after a link, it navigates to `/`. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

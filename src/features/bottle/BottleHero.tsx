@@ -43,15 +43,15 @@ export function BottleHero(): ReactElement {
   const [title, detail] = describeEstimate(summary);
   const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < COMPACT_WINDOW.width || height < COMPACT_WINDOW.height;
-  const { bottle, remainingDrops, remainingShare } = summary;
+  const { bottle, remainingDrops, remainingFraction } = summary;
   return (
     <Row gap={SPACING.xxl} style={[styles.hero, !isCompact && styles.inset]}>
-      <BottleIllustration width={isCompact ? 68 : 92} remainingShare={remainingShare} />
+      <BottleIllustration width={isCompact ? 68 : 92} remainingFraction={remainingFraction} />
       <RowFill style={styles.figures}>
         <View accessible>
           <Text variant="numeral">{remainingDrops}</Text>
           <Text tone="secondaryText">
-            of {formatCount(bottle.capacityDrops, 'drop')} · {formatPercentage(remainingShare)}
+            of {formatCount(bottle.capacityDrops, 'drop')} · {formatPercentage(remainingFraction)}
           </Text>
         </View>
         <View accessible>

@@ -18,18 +18,20 @@ const LIQUID_GRADIENT = [GOLD_GRADIENT[0], DEPTH_COLORS[2], DEPTH_COLORS[3]] as 
 interface BottleIllustrationProps {
   width: number;
   /** From 0 to 1. */
-  remainingShare: number;
+  remainingFraction: number;
 }
 
 /** A dropper bottle for the hero gradient. The text beside it gives the amount. */
 export function BottleIllustration({
   width,
-  remainingShare,
+  remainingFraction,
 }: BottleIllustrationProps): ReactElement {
   const scale = width / DRAWING.width;
   const size = { width, height: DRAWING.height * scale };
   const liquidHeight = useEasedValue(
-    remainingShare > 0 ? scale * Math.max(MIN_LIQUID_HEIGHT, remainingShare * CAVITY.height) : 0,
+    remainingFraction > 0
+      ? scale * Math.max(MIN_LIQUID_HEIGHT, remainingFraction * CAVITY.height)
+      : 0,
   );
   const liquidStyle = useAnimatedStyle(() => ({ height: liquidHeight.get() }));
   const cavityStyle = {

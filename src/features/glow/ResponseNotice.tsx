@@ -16,7 +16,7 @@ function describeResponse(responseFactor: number): string {
     : `Each drop gives you about ${-percent}% less colour than we first assumed, so your counts are higher.`;
 }
 
-/** Says what the level checks have taught about `responseFactor`. */
+/** Describes the fitted `responseFactor`. */
 export function ResponseNotice(): ReactElement {
   const { responseFactor, fittedCheckCount } = useAppState(selectTanState);
   if (fittedCheckCount === 0) {

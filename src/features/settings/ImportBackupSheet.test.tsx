@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createOnboardedStore, logNights } from '../../../test/createTestStore';
 import { pressControl, renderApp, renderOnboardedApp } from '../../../test/renderApp';
-import { exportText } from '../../../test/state/devices';
+import { exportText } from '../../../test/state/backup';
 import { selectNightLogs } from '../../state';
 
 async function createBackupText() {

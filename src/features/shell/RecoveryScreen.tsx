@@ -27,7 +27,7 @@ export function RecoveryScreen(): ReactElement {
       cancelLabel: 'Not now',
       isDestructive: true,
     });
-    if (isConfirmed) await actions.startAgain();
+    if (isConfirmed) await actions.startNewGeneration();
   }
 
   return (

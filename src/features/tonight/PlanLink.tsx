@@ -1,25 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { selectRecentPlan } from './selectRecentPlan';
 import { ListGroup, ListRow } from '../../components/ui';
 import { DEPTH_NAMES } from '../../constants/labels';
 import { countDaysBetween, type LocalDate } from '../../engine';
 import { describeKeyStep, formatDate, formatLevel } from '../../format';
-import {
-  selectNightDate,
-  selectResolvedPlan,
-  useAppState,
-  type AppState,
-  type PlanSummary,
-} from '../../state';
-
-/** How long after its event a finished plan stays on Tonight. */
-const DONE_PLAN_DAYS = 2;
-
-export function selectRecentPlan(state: AppState): PlanSummary | null {
-  const plan = selectResolvedPlan(state);
-  return plan && countDaysBetween(plan.eventDate, state.nightDate) <= DONE_PLAN_DAYS ? plan : null;
-}
+import { selectNightDate, useAppState, type PlanSummary } from '../../state';
 
 function describeOutlook(plan: PlanSummary, nightDate: LocalDate): string {
   if (!plan.isReachable)

@@ -67,7 +67,7 @@ function isSkipped(previous: Subscription | null, next: Subscription, today: Loc
 
 /**
  * Caches `subscription`. A changed schedule settles every pending action except a reorder, which
- * leaves no trace in it. The action that explains the change is marked as applied.
+ * does not change it. The action that explains the change is marked as applied.
  */
 export function cacheSubscription(
   transaction: Transaction,

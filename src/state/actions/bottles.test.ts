@@ -18,7 +18,7 @@ describe('selectBottle', () => {
     [
       '14 nights of 6',
       Array(14).fill(6),
-      { remainingShare: 0.86, daysToEmpty: 86, runOutDate: '2027-09-18', status: 'ok' },
+      { remainingFraction: 0.86, daysToEmpty: 86, runOutDate: '2027-09-18', status: 'ok' },
     ],
     ['alternate nights of 4', Array(7).fill([4, null]).flat(), { usageRate: 2, daysToEmpty: 286 }],
     ['14 nights of 0', Array(14).fill(0), { usageRate: 0, daysToEmpty: null, runOutDate: null }],

@@ -1,5 +1,6 @@
 import { SaveError, selectIsOnboarded, selectSyncStatus, selectTonight } from '..';
-import { createSampleRecords, writeRecords } from '../../../dev/sampleHistory';
+import { createSampleRecords } from '../../../dev/sampleHistory';
+import { writeRecords } from '../../../dev/writeRecords';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   createOnboardedStore,

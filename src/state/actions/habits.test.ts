@@ -1,5 +1,5 @@
 import { selectHabitEvents, selectHabitsByDate, selectTanState } from '..';
-import { writeRecords } from '../../../dev/sampleHistory';
+import { writeRecords } from '../../../dev/writeRecords';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   createOnboardedStore,

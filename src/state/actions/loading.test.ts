@@ -21,12 +21,12 @@ function truncateLogs(storage: FakeStorage) {
   storage.entries.set(LOGS_KEY, TRUNCATED_JSON);
 }
 
-/** Logs and syncs one night, applies `damageStorage`, and launches again. */
-async function launchDamaged(damageStorage: (storage: FakeStorage) => unknown) {
+/** Logs and syncs one night, applies `injectFault`, and launches again. */
+async function launchWithStorageFault(injectFault: (storage: FakeStorage) => unknown) {
   const { actions, services } = await createOnboardedStore();
   await actions.logNight(TONIGHT, 8);
   await actions.syncRecords();
-  damageStorage(services.storage);
+  injectFault(services.storage);
   const entriesAtLaunch = [new Map(services.storage.entries), new Map(services.cloud.entries)];
   return { ...(await startStore(await createTestStore(services))), entriesAtLaunch };
 }
@@ -41,15 +41,22 @@ describe('loadData', () => {
     expect(services.tokenStore.token).toBeNull();
   });
 
-  it('keeps the token and writes nothing on a later launch', async () => {
+  it('keeps the token on a later launch', async () => {
     const { services } = await createOnboardedStore();
     services.tokenStore.token = 'token';
+
+    await createTestStore(services);
+
+    expect(services.tokenStore.token).toBe('token');
+  });
+
+  it('needs no write on a later launch', async () => {
+    const { services } = await createOnboardedStore();
     services.storage.shouldFailWrites = true;
 
     const restarted = await createTestStore(services);
 
     expect(restarted.state.getState().status).toBe('ready');
-    expect(services.tokenStore.token).toBe('token');
   });
 
   it('leaves a loaded state as it is', async () => {
@@ -68,15 +75,15 @@ describe.each<[string, string, (storage: FakeStorage) => unknown]>([
   ['no schema version', 'corrupt', ({ entries }) => entries.delete('tawny.1.version')],
   ['a failing read', 'readFailure', (storage) => (storage.shouldFailReads = true)],
   ['a newer schema version', 'newerVersion', ({ entries }) => entries.set('tawny.1.version', '99')],
-])('a launch with %s', (_, unreadableCause, damageStorage) => {
+])('a launch with %s', (_, unreadableCause, injectFault) => {
   it('reports the cause', async () => {
-    const { state } = await launchDamaged(damageStorage);
+    const { state } = await launchWithStorageFault(injectFault);
 
     expect(state.getState()).toMatchObject({ status: 'unreadable', unreadableCause });
   });
 
   it('saves and syncs nothing', async () => {
-    const { actions, services, entriesAtLaunch } = await launchDamaged(damageStorage);
+    const { actions, services, entriesAtLaunch } = await launchWithStorageFault(injectFault);
 
     await expect(actions.completeOnboarding(DEFAULT_ONBOARDING)).rejects.toThrow(UserError);
     await actions.syncRecords();
@@ -87,7 +94,7 @@ describe.each<[string, string, (storage: FakeStorage) => unknown]>([
 
 describe('recovery', () => {
   it('opens the data on a retry once the read succeeds', async () => {
-    const store = await launchDamaged((storage) => (storage.shouldFailReads = true));
+    const store = await launchWithStorageFault((storage) => (storage.shouldFailReads = true));
     store.services.storage.shouldFailReads = false;
 
     await store.actions.reloadData();
@@ -96,7 +103,7 @@ describe('recovery', () => {
   });
 
   it('shares the stored values unparsed', async () => {
-    const { actions, services } = await launchDamaged(truncateLogs);
+    const { actions, services } = await launchWithStorageFault(truncateLogs);
 
     await actions.shareRawData();
 
@@ -106,9 +113,9 @@ describe('recovery', () => {
   });
 
   it('starts again with the unreadable values kept', async () => {
-    const { actions, services } = await launchDamaged(truncateLogs);
+    const { actions, services } = await launchWithStorageFault(truncateLogs);
 
-    await actions.startAgain();
+    await actions.startNewGeneration();
     const restarted = await createTestStore(services);
 
     expect(restarted.state.getState().status).toBe('ready');
@@ -117,17 +124,17 @@ describe('recovery', () => {
   });
 
   it('restores from the cloud after starting again', async () => {
-    const store = await launchDamaged(truncateLogs);
+    const store = await launchWithStorageFault(truncateLogs);
 
-    await store.actions.startAgain();
+    await store.actions.startNewGeneration();
     await runEffects();
 
     expect(getDropsByDate(store)).toEqual({ [TONIGHT]: 8 });
   });
 
   it('removes the unreadable values in a later delete-all', async () => {
-    const { actions, services } = await launchDamaged(truncateLogs);
-    await actions.startAgain();
+    const { actions, services } = await launchWithStorageFault(truncateLogs);
+    await actions.startNewGeneration();
 
     await actions.deleteAllData();
 
@@ -137,7 +144,7 @@ describe('recovery', () => {
   it('does not set readable data aside', async () => {
     const store = await createOnboardedStore();
 
-    await store.actions.startAgain();
+    await store.actions.startNewGeneration();
 
     expect(store.select(selectIsOnboarded)).toBe(true);
   });

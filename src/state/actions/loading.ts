@@ -12,7 +12,7 @@ export interface LoadingActions {
   /** Offers the stored values, unparsed, through the share sheet. */
   shareRawData(): Promise<void>;
   /** Sets unreadable data aside and starts as a new installation, which sync can then restore. */
-  startAgain(): Promise<void>;
+  startNewGeneration(): Promise<void>;
   /** Sets `nightDate` from the clock. */
   refreshNightDate(): void;
 }
@@ -51,7 +51,7 @@ export function createLoadingActions(context: ActionContext): LoadingActions {
         text: JSON.stringify(await enqueueTask(() => repository.readRawEntries()), null, 2),
       })),
 
-    startAgain: () =>
+    startNewGeneration: () =>
       enqueueTask(async () => {
         if (state.getState().status !== 'unreadable') return;
         await repository.startGeneration().catch(throwSaveError);

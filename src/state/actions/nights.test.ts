@@ -58,10 +58,15 @@ describe('logNight', () => {
     expect(getRemainingDrops(store)).toBe(600);
   });
 
-  it('does not show a night whose write failed, and can be retried', async () => {
+  it('does not show a night whose write failed', async () => {
     store.services.storage.shouldFailWrites = true;
     await expect(store.actions.logNight(TONIGHT, 8)).rejects.toThrow(SaveError);
     expect(getDropsByDate(store)).toEqual({});
+  });
+
+  it('can be retried after a failed write', async () => {
+    store.services.storage.shouldFailWrites = true;
+    await expect(store.actions.logNight(TONIGHT, 8)).rejects.toThrow(SaveError);
 
     store.services.storage.shouldFailWrites = false;
     await store.actions.logNight(TONIGHT, 8);

@@ -1,5 +1,4 @@
-import { buildPlan, resolvePlan } from '../../engine';
-import type { Unsubscribe } from '../../services/unsubscribe';
+import { buildPlan } from '../../engine';
 import { assertDepth, assertEventDate } from '../inputRules';
 import { PLANS } from '../records/collections';
 import type { Plan } from '../records/schemas';
@@ -13,7 +12,6 @@ import {
 } from '../selectors/plan';
 import { selectTargetDepth } from '../selectors/profile';
 import type { ActionContext, Undo } from '../store/actionContext';
-import { startEffectTask } from '../store/startEffectTask';
 import type { Transaction } from '../store/Transaction';
 
 export type PlanInput = Pick<Plan, 'eventDate' | 'targetDepth'>;
@@ -79,25 +77,4 @@ export function createPlanActions(context: ActionContext): PlanActions {
         transaction.updateDevice({ planRebuild: { ...rebuild, acknowledgedNights: plan.nights } });
       }),
   };
-}
-
-function storeRebuiltNights(transaction: Transaction): void {
-  const { state } = transaction;
-  const plan = selectActivePlan(state);
-  const rebuild = selectPlanRebuild(state);
-  if (!plan || !rebuild) return;
-  // A rebuild caused by tonight's log is stored tomorrow. Stored now, it would change tonight's
-  // count and remain after Undo.
-  const morningState = { ...selectTanState(state), loggedDrops: null };
-  const { nights, isRebuilt } = resolvePlan(morningState, plan, selectTargetDepth(state));
-  if (isRebuilt) transaction.updateDevice({ planRebuild: { ...rebuild, nights } });
-}
-
-/** Stores the active plan's nights whenever the engine rebuilds them, so that they stay stable. */
-export function startPlanEffect(context: ActionContext): Unsubscribe {
-  return startEffectTask(
-    context,
-    (state) => [state.records, state.healthEvents, state.nightDate],
-    () => context.transact(storeRebuiltNights),
-  ).stop;
 }

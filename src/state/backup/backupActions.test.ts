@@ -13,13 +13,9 @@ import {
   TONIGHT,
 } from '../../../test/createTestStore';
 import { editArbitrary, runStep, SEED } from '../../../test/state/arbitraries';
-import {
-  createPeerServices,
-  createPeerStore,
-  exportText,
-  importText,
-  syncStores,
-} from '../../../test/state/devices';
+import { exportText, importText } from '../../../test/state/backup';
+import { createPeerServices, createPeerStore, syncStores } from '../../../test/state/devices';
+import { runEffects, startStore } from '../../../test/state/effects';
 import { getDropsByDate, getRecords, getRemainingDrops } from '../../../test/state/records';
 
 let source: TestStore;
@@ -33,6 +29,8 @@ beforeEach(async () => {
   await source.actions.setReminderTime('21:00');
   backupText = await exportText(source);
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('importBackup', () => {
   it('reproduces any exported records', async () => {
@@ -64,6 +62,16 @@ describe('importBackup', () => {
       plans: [{ status: 'active' }],
     });
     expect(getRemainingDrops(store)).toBe(496);
+  });
+
+  it('schedules the backup’s reminder', async () => {
+    jest.useFakeTimers();
+    const store = await startStore(await createTestStore(createPeerServices(source)));
+
+    await importText(store, backupText);
+    await runEffects();
+
+    expect(store.services.reminders.scheduled?.time).toBe('21:00');
   });
 
   it('keeps edits and deletions made since the export', async () => {

@@ -50,8 +50,11 @@ function describeIssue({ path }: v.BaseIssue<unknown>): string {
   if (!label) return 'This backup’s settings are missing or damaged.';
   if (!recordItem) return `This backup’s ${label.noun}s are missing or damaged.`;
 
-  const dated = v.safeParse(v.object({ [label.dateField]: LocalDateSchema }), recordItem.value);
-  const date = dated.success ? dated.output[label.dateField] : undefined;
+  const dateResult = v.safeParse(
+    v.object({ [label.dateField]: LocalDateSchema }),
+    recordItem.value,
+  );
+  const date = dateResult.success ? dateResult.output[label.dateField] : undefined;
   if (!date) {
     return `The date of ${label.noun} ${Number(recordItem.key) + 1} in this backup is damaged.`;
   }

@@ -12,12 +12,12 @@ function createWorkout(id: string, type: Workout['type'], start: string, minutes
   return { id, type, start: new Date(start), end: addMinutes(start, minutes) };
 }
 
-function connect(workouts: Workout[], access: HealthAccess = 'granted') {
+function connectHealth(workouts: Workout[], access: HealthAccess = 'granted') {
   Object.assign(app.services.health, { workouts, access });
   return app.actions.connectHealth();
 }
 
-function resumeWith(workouts: Workout[], access: HealthAccess = 'granted') {
+function resumeWithWorkouts(workouts: Workout[], access: HealthAccess = 'granted') {
   Object.assign(app.services.health, { workouts, access });
   return app.resume();
 }
@@ -45,7 +45,7 @@ describe('the status', () => {
     ['undisclosed', 1, 'connected'],
     ['unavailable', 0, 'unavailable'],
   ])('for %s access and %i workouts is %s', async (access, workoutCount, expectedStatus) => {
-    await connect(Array(workoutCount).fill(SWIM), access);
+    await connectHealth(Array(workoutCount).fill(SWIM), access);
     expect(app.select(selectHealthStatus)).toBe(expectedStatus);
   });
 
@@ -54,19 +54,19 @@ describe('the status', () => {
     ['granted', 'denied', 'notShared'],
     ['unavailable', 'denied', 'notConnected'],
   ])('after access changes from %s to %s is %s', async (before, after, expectedStatus) => {
-    await connect([], before);
-    await resumeWith([], after);
+    await connectHealth([], before);
+    await resumeWithWorkouts([], after);
     expect(app.select(selectHealthStatus)).toBe(expectedStatus);
   });
 
   it('takes no workout older than 90 days as proof of access', async () => {
-    await connect([createWorkout('old', 'swim', '2027-03-11T07:00', 40)], 'undisclosed');
+    await connectHealth([createWorkout('old', 'swim', '2027-03-11T07:00', 40)], 'undisclosed');
     expect(app.select(selectHealthStatus)).toBe('notShared');
   });
 
   it('is unchanged when the health store fails', async () => {
     jest.spyOn(app.services.health, 'listWorkouts').mockRejectedValue(new Error('Locked'));
-    await expect(connect([SWIM])).rejects.toThrow(UserError);
+    await expect(connectHealth([SWIM])).rejects.toThrow(UserError);
     expect(app.select(selectHealthStatus)).toBe('notConnected');
   });
 });
@@ -74,7 +74,7 @@ describe('the status', () => {
 describe('the import', () => {
   it('reads nothing before the user connects', async () => {
     const listWorkouts = jest.spyOn(app.services.health, 'listWorkouts');
-    await resumeWith([SWIM]);
+    await resumeWithWorkouts([SWIM]);
     expect(listWorkouts).not.toHaveBeenCalled();
   });
 
@@ -83,54 +83,54 @@ describe('the import', () => {
     ['other', 19, []],
     ['other', 20, ['gym']],
   ])('turns a workout of type %s and %i minutes into %j', async (type, minutes, expectedTypes) => {
-    await connect([createWorkout('a', type, '2027-06-09T18:00', minutes)]);
+    await connectHealth([createWorkout('a', type, '2027-06-09T18:00', minutes)]);
     expect(listEvents().map((event) => event.type)).toEqual(expectedTypes);
   });
 
   it('dates a workout before 06:00 on the previous day', async () => {
-    await connect([createWorkout('a', 'swim', '2027-06-10T05:30', 40)]);
+    await connectHealth([createWorkout('a', 'swim', '2027-06-10T05:30', 40)]);
     expect(listEvents()).toMatchObject([{ date: '2027-06-09', source: 'health', externalId: 'a' }]);
   });
 
   it('skips a workout dated in the future', async () => {
-    await connect([createWorkout('a', 'swim', '2027-06-11T07:00', 40)]);
+    await connectHealth([createWorkout('a', 'swim', '2027-06-11T07:00', 40)]);
     expect(listEvents()).toEqual([]);
   });
 
   it('continues on each foreground while access is undisclosed', async () => {
-    await connect([], 'undisclosed');
-    await resumeWith([SWIM], 'undisclosed');
+    await connectHealth([], 'undisclosed');
+    await resumeWithWorkouts([SWIM], 'undisclosed');
     expect(listEvents()).toHaveLength(1);
   });
 
   it('recognizes a workout by its id after its time was corrected', async () => {
-    await connect([SWIM]);
-    await resumeWith([createWorkout(SWIM.id, 'swim', '2027-06-10T12:00', 40)]);
+    await connectHealth([SWIM]);
+    await resumeWithWorkouts([createWorkout(SWIM.id, 'swim', '2027-06-10T12:00', 40)]);
     expect(listEvents()).toHaveLength(1);
   });
 
   it.each(['swim', 'other'] as const)(
     'makes one swim of a swim that the phone also recorded as %s',
     async (type) => {
-      await connect([{ ...SWIM, id: 'phone', type }, SWIM]);
+      await connectHealth([{ ...SWIM, id: 'phone', type }, SWIM]);
       expect(listEvents()).toMatchObject([{ type: 'swim' }]);
     },
   );
 
   it('keeps a workout that starts when another ends', async () => {
-    await connect([SWIM, createWorkout('run', 'other', '2027-06-10T07:40', 30)]);
+    await connectHealth([SWIM, createWorkout('run', 'other', '2027-06-10T07:40', 30)]);
     expect(listEvents()).toHaveLength(2);
   });
 
   it('does not restore a deleted event from either of its records', async () => {
-    await connect([SWIM, { ...SWIM, id: 'phone' }]);
+    await connectHealth([SWIM, { ...SWIM, id: 'phone' }]);
     await app.actions.deleteHabit(getFirstEventId());
     await app.resume();
     expect(listEvents()).toEqual([]);
   });
 
   it('keeps an edit', async () => {
-    await connect([SWIM]);
+    await connectHealth([SWIM]);
     await app.actions.editHabit(getFirstEventId(), { date: '2027-06-08', type: 'gym' });
     await app.resume();
     expect(listEvents()).toMatchObject([{ date: '2027-06-08', type: 'gym' }]);
@@ -141,7 +141,7 @@ describe('the import', () => {
       await app.actions.deleteAllData();
       return [SWIM];
     });
-    await connect([]);
+    await connectHealth([]);
     expect(listEvents()).toEqual([]);
     expect(app.select(selectHealthStatus)).toBe('notConnected');
   });
@@ -149,14 +149,14 @@ describe('the import', () => {
   it('changes nothing in the cloud', async () => {
     await app.actions.syncRecords();
     const entriesBefore = await app.services.cloud.readEntries();
-    await connect([SWIM]);
+    await connectHealth([SWIM]);
     await app.actions.syncRecords();
     expect(await app.services.cloud.readEntries()).toEqual(entriesBefore);
   });
 });
 
 describe('disconnecting', () => {
-  beforeEach(() => connect([SWIM]));
+  beforeEach(() => connectHealth([SWIM]));
 
   it('removes imported events and keeps manual ones', async () => {
     await app.actions.addHabit({ date: '2027-06-10', type: 'gym' });
@@ -176,7 +176,7 @@ describe('disconnecting', () => {
   });
 
   it('stays possible after the permission is revoked', async () => {
-    await resumeWith([], 'denied');
+    await resumeWithWorkouts([], 'denied');
     expect(app.select(selectIsHealthConnected)).toBe(true);
   });
 

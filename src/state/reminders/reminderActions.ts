@@ -22,7 +22,7 @@ export interface ReminderActions {
   enableReminder(time: string): Promise<void>;
   disableReminder(): Promise<void>;
   /**
-   * The way out of `refused`: asks for permission, which a restored phone has never done, and
+   * Recovers from `refused`: asks for permission, which a restored phone has never done, and
    * otherwise opens the system settings.
    */
   allowReminders(): Promise<void>;

@@ -17,7 +17,7 @@ export interface BottleSummary {
   bottle: Bottle;
   remainingDrops: number;
   /** From 0 to 1. */
-  remainingShare: number;
+  remainingFraction: number;
   /** Drops per night. `null` when there is not enough data. */
   usageRate: number | null;
   /** `null` when `usageRate` is `null` or 0. */
@@ -54,7 +54,7 @@ export const selectBottle = createSelector(
     return {
       bottle,
       remainingDrops,
-      remainingShare: remainingDrops / bottle.capacityDrops,
+      remainingFraction: remainingDrops / bottle.capacityDrops,
       usageRate: computeUsageRate(nightLogs, nightDate),
       daysToEmpty,
       runOutDate: daysToEmpty === null ? null : addDays(nightDate, daysToEmpty),

@@ -1,6 +1,7 @@
 import { selectLevelChecks } from '..';
 import { createOnboardedStore, TONIGHT } from '../../../test/createTestStore';
-import { createSyncedPair, exportText, importText, syncStores } from '../../../test/state/devices';
+import { exportText, importText } from '../../../test/state/backup';
+import { createSyncedPair, syncStores } from '../../../test/state/devices';
 import { getDropsByDate } from '../../../test/state/records';
 
 it.each([

@@ -15,7 +15,8 @@ import {
   SEED,
   type Step,
 } from '../../../test/state/arbitraries';
-import { createPeerStore, exportText, importText, syncStores } from '../../../test/state/devices';
+import { exportText, importText } from '../../../test/state/backup';
+import { createPeerStore, syncStores } from '../../../test/state/devices';
 import { getRecords, sortRecords } from '../../../test/state/records';
 import { mergeRecords } from '../records/merge';
 

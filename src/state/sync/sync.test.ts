@@ -15,12 +15,11 @@ import {
   DEFAULT_ONBOARDING,
   TONIGHT,
 } from '../../../test/createTestStore';
+import { exportText, importText } from '../../../test/state/backup';
 import {
   createPeerServices,
   createPeerStore,
   createSyncedPair,
-  exportText,
-  importText,
   syncStores,
 } from '../../../test/state/devices';
 import { getDropsByDate, getRecords } from '../../../test/state/records';

@@ -5,13 +5,13 @@ import type { AppActions } from '../../src/state';
 import type { DevSection } from '../menu/commands';
 
 /** Menu sections that drive the preview's stand-ins for the phone's integrations. */
-export function createStandInSections(services: BrowserServices): DevSection[] {
+export function createFakeServiceSections(services: BrowserServices): DevSection[] {
   const { clock, cloud, health, reminders, storage, widgets } = services;
   const { quotaByteCount } = cloud;
 
   /** Changes a stand-in as if the user had left the app to do so. */
-  function updateStandIn<T extends object>(standIn: T, fields: Partial<T>): void {
-    Object.assign(standIn, fields);
+  function updateFake<T extends object>(fake: T, fields: Partial<T>): void {
+    Object.assign(fake, fields);
     clock.emitForeground();
   }
 
@@ -33,23 +33,23 @@ export function createStandInSections(services: BrowserServices): DevSection[] {
         'Tap widget': () => tapWidget('widget'),
         'Tap control': () => tapWidget('control'),
         'Tap reminder’s Log': () => reminders.emitLogAction(getNightDate(clock.getNow())),
-        'Allow notifications': () => updateStandIn(reminders, { isPermissionGranted: true }),
-        'Refuse notifications': () => updateStandIn(reminders, { isPermissionGranted: false }),
+        'Allow notifications': () => updateFake(reminders, { isPermissionGranted: true }),
+        'Refuse notifications': () => updateFake(reminders, { isPermissionGranted: false }),
       },
     },
     {
       title: 'Health',
       commands: {
-        'Health allowed': () => updateStandIn(health, { access: 'granted' }),
-        'Health denied': () => updateStandIn(health, { access: 'denied' }),
-        'Health unavailable': () => updateStandIn(health, { access: 'unavailable' }),
+        'Health allowed': () => updateFake(health, { access: 'granted' }),
+        'Health denied': () => updateFake(health, { access: 'denied' }),
+        'Health unavailable': () => updateFake(health, { access: 'unavailable' }),
       },
     },
     {
       title: 'Cloud',
       commands: {
-        'Cloud available': () => updateStandIn(cloud, { isAvailable: true, quotaByteCount }),
-        'Cloud unavailable': () => updateStandIn(cloud, { isAvailable: false }),
+        'Cloud available': () => updateFake(cloud, { isAvailable: true, quotaByteCount }),
+        'Cloud unavailable': () => updateFake(cloud, { isAvailable: false }),
         'Cloud full': () => {
           cloud.quotaByteCount = 0;
           cloud.emitChange('quotaExceeded');
