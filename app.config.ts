@@ -95,7 +95,7 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     // This plugin writes the entitlements of `usesIcloudStorage`.
     ['expo-document-picker', { iCloudContainerEnvironment: 'Production' }],

@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   experiments,
+  extra: { router: { sitemap: false } },
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
   android: { package: rootConfig.android?.package },

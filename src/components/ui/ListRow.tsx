@@ -89,7 +89,8 @@ export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps): R
       {...labelProps}
       trailing={
         <Switch
-          aria-label={labelProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={labelProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={SPACING.md}

@@ -21,7 +21,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The base of every control: it has a name, a 44 pt target and press feedback. */
-export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  // Android keeps a view disabled when its state changes from `true` to `undefined`.
+  disabled = false,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (

@@ -37,6 +37,15 @@ test('cannot be saved before a swatch is chosen', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('tells the native view that Save is enabled once a swatch is chosen', async () => {
+  await openSheet();
+  await pressControl('4, Bronze', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Save' }).props.accessibilityState.disabled).toBe(
+    false,
+  );
+});
+
 test('restores the earlier state on Undo', async () => {
   const app = await openSheet();
   const previousState = app.select(selectTanState);

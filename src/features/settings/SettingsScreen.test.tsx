@@ -49,6 +49,15 @@ test('applies the chosen appearance', async () => {
   expect(services.systemUi.appearance).toBe('dark');
 });
 
+test('names a switch with the prop that the native view reads', async () => {
+  await renderSettings();
+
+  expect(screen.getByLabelText('Nightly reminder')).toHaveProp(
+    'accessibilityLabel',
+    'Nightly reminder',
+  );
+});
+
 describe('response factor', () => {
   test('has no reset row before a check is fitted', async () => {
     await renderSettings();
