@@ -10,7 +10,7 @@ import Animated, {
 
 import { Drop } from './Drop';
 import { IconButton, Row, Text, usePalette } from './ui';
-import { SPACING } from '../constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout';
 import { MAX_DROPS } from '../engine';
 import { formatCount } from '../format';
 import { useServices } from '../services/ServicesContext';
@@ -89,6 +89,6 @@ export function DropStepper({ drops, onChange }: DropStepperProps): ReactElement
 const styles = StyleSheet.create({
   stepper: { alignItems: 'center', gap: SPACING.sm },
   controls: { width: '100%', maxWidth: 306, gap: 0, justifyContent: 'space-between' },
-  value: { alignItems: 'center' },
+  value: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
   unit: { marginTop: -SPACING.sm },
 });
