@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, listDates } from '../../engine';
 import {
+  createSelector,
   selectLevelChecks,
   selectLog,
   selectProfile,
@@ -28,8 +29,7 @@ function selectAreNightsMissed(state: AppState, nightCount: number): boolean {
   );
 }
 
-/** The prompt with the highest priority. Tonight shows at most one. */
-export function selectPrompt(state: AppState): Prompt | null {
+function computePrompt(state: AppState): Prompt | null {
   const log = selectLog(state, state.nightDate);
   if (log?.drops && state.nightDate === selectProfile(state).startDate) return 'firstLog';
 
@@ -42,3 +42,6 @@ export function selectPrompt(state: AppState): Prompt | null {
   }
   return daysSinceCheck > CHECK_INTERVAL_DAYS ? 'checkDue' : null;
 }
+
+/** The prompt with the highest priority. Memoised, because each missed night replays the history. */
+export const selectPrompt = createSelector([(state) => state], computePrompt);
